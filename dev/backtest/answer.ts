@@ -1,0 +1,43 @@
+import type { Candles } from '../../src/engine/candles';
+import type { Market } from '../../src/engine/market';
+import type { ParamRange } from '../../src/engine/search/grid';
+import type { Strategy } from '../../src/engine/strategy';
+
+import { backtest } from '../../src/engine/backtest';
+import { marketFor } from '../../src/engine/market';
+import { resolveRange } from '../../src/engine/periods';
+import { tradeAt } from '../../src/engine/report/trades';
+import { search } from '../../src/engine/search/search';
+import { TIMEFRAMES } from '../../src/engine/timeframes';
+import { assertRunnable } from '../../src/engine/validate';
+
+function cutMarket(candles: Candles, strategy: Strategy): Market {
+  const lastClose = candles.time[candles.time.length - 1] + TIMEFRAMES[strategy.timeframe].stepMs;
+  const range = resolveRange(strategy, strategy.period === 'custom' ? Infinity : lastClose);
+  if (!(range.from < range.to)) throw new Error('The period needs candles, and a start date no later than its end.');
+  return marketFor(candles, range);
+}
+
+export function answerRun(candles: Candles, strategy: Strategy) {
+  const { summary, detail } = backtest(cutMarket(candles, strategy), strategy);
+  const trades = Array.from({ length: detail.trades.count }, (_, index) => {
+    const { entryTime, exitTime, entryPrice, exitPrice, qty, pnl, barsHeld, open, exitRow } = tradeAt(
+      detail.trades,
+      index,
+    );
+    return {
+      entryTime: new Date(entryTime).toISOString(),
+      exitTime: new Date(exitTime).toISOString(),
+      ...{ entryPrice, exitPrice, qty, pnl, barsHeld, open },
+      exitConditionId: exitRow === null ? null : strategy.sell[exitRow].id,
+    };
+  });
+  return { ...summary, trades };
+}
+
+export function answerSearch(candles: Candles, strategy: Strategy, ranges: ParamRange[]) {
+  const started = performance.now();
+  const market = cutMarket(candles, strategy);
+  assertRunnable(market, strategy);
+  return { ...search(market, strategy, ranges), elapsedMs: performance.now() - started };
+}
