@@ -1,0 +1,50 @@
+import { formatNumber, formatSigned } from './numbers';
+
+export const CURRENCIES = {
+  USD: { symbol: '$', name: 'US dollar' },
+  EUR: { symbol: '€', name: 'Euro' },
+  GBP: { symbol: '£', name: 'Pound sterling' },
+} as const;
+
+export type Currency = keyof typeof CURRENCIES;
+export type ForeignCurrency = Exclude<Currency, 'USD'>;
+
+export const CURRENCY_IDS = Object.keys(CURRENCIES) as Currency[];
+
+/** `exact` keeps the cents. `brief` is for lists and sentences: whole units from 10 up, and "1.25M" from a million. */
+export type Precision = 'exact' | 'brief';
+
+/** Shows P/L, which is always stored in USD, in the display currency. */
+export interface Money {
+  currency: Currency;
+  /** With a sign: "+$235.00". */
+  pnl(usd: number, precision?: Precision): string;
+  /** Its size alone: "$235.00". */
+  amount(usd: number, precision?: Precision): string;
+}
+
+const LARGE_UNITS = [
+  [1e12, 'T'],
+  [1e9, 'B'],
+  [1e6, 'M'],
+] as const;
+
+export function createMoney(currency: Currency, usdPerUnit: number): Money {
+  const { symbol } = CURRENCIES[currency];
+  const pnl = (usd: number, precision: Precision = 'exact') => {
+    const value = usd / usdPerUnit;
+    const size = Math.abs(value);
+    if (precision === 'exact') return formatSigned(value, 2, symbol);
+    const large = LARGE_UNITS.find(([unit]) => size >= unit);
+    if (large) return formatSigned(value / large[0], 2, symbol) + large[1];
+    return formatSigned(value, size >= 10 || size === 0 ? 0 : 2, symbol);
+  };
+  return { currency, pnl, amount: (usd, precision) => pnl(Math.abs(usd), precision).replace('+', '') };
+}
+
+export const USD = createMoney('USD', 1);
+
+/** A Bitcoin price, which stays in USD whatever the display currency. */
+export function formatPrice(usd: number): string {
+  return `$${formatNumber(usd, 2)}`;
+}

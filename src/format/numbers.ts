@@ -1,0 +1,39 @@
+export const MINUS = '−';
+
+/** Digits with thousands separators and a true minus sign. What rounds to zero has no sign. */
+export function formatNumber(value: number, decimals = 0): string {
+  const digits = Math.abs(value).toFixed(decimals);
+  const grouped = digits.replace(/^\d+/, (whole) => whole.replace(/\B(?=(\d{3})+$)/g, ','));
+  return value < 0 && Number(digits) !== 0 ? MINUS + grouped : grouped;
+}
+
+/** As many decimals as the value needs, up to eight. */
+export function formatPlain(value: number): string {
+  return formatNumber(value, Math.abs(value) < 1e6 ? 8 : 2).replace(/\.?0+$/, '');
+}
+
+/** Gain and loss always carry a sign, which goes before `prefix`: "+$5.00". */
+export function formatSigned(value: number, decimals: number, prefix = ''): string {
+  const digits = formatNumber(Math.abs(value), decimals);
+  const sign = !/[1-9]/.test(digits) ? '' : value < 0 ? MINUS : '+';
+  return sign + prefix + digits;
+}
+
+export function formatPercent(value: number, decimals = 0): string {
+  return `${formatNumber(value, decimals)}%`;
+}
+
+export function formatSignedPercent(value: number, decimals = 2): string {
+  return `${formatSigned(value, decimals)}%`;
+}
+
+/** "1 trade", "1,200 trades". */
+export function formatCount(count: number, noun: string): string {
+  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+}
+
+/** A price or indicator value for an axis or a readout: fewer decimals as it grows. */
+export function formatReading(value: number): string {
+  const size = Math.abs(value);
+  return formatNumber(value, size >= 10_000 ? 0 : size >= 1 || size === 0 ? 2 : 4);
+}
