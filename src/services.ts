@@ -1,4 +1,6 @@
 import type { ComponentType } from 'react';
+import type { Exporter } from './export/exporter';
+import type { SearchWorkers } from './optimizer/workers';
 import type { PriceSource } from './prices/source';
 import type { KeyValueStore } from './storage/keyValueStore';
 
@@ -16,6 +18,8 @@ export interface DatePickerProps {
 export interface Services {
   prices: PriceSource;
   storage: KeyValueStore;
+  exporter: Exporter;
+  workers: SearchWorkers;
   DatePicker: ComponentType<DatePickerProps>;
   /** The time, in Unix milliseconds. */
   now(): number;

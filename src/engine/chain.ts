@@ -58,3 +58,12 @@ export function limitsLosses(sell: readonly Condition[]): boolean {
   const isStop = (row: Condition) => CONDITIONS[row.type].limitsLoss === true;
   return tests.length > 0 && foldChain(tests, isStop, { AND: (a, b) => a && b, OR: (a, b) => a || b });
 }
+
+/** Whether an AND asks for two one-candle events on the same candle. */
+export function joinsCrosses(rows: readonly Condition[]): boolean {
+  const tests = testsOf(rows);
+  const crossesNeeded = (row: Condition) => +(CONDITIONS[row.type].kind === 'cross');
+  const needsTwo = (_: Condition, last: number) =>
+    foldChain(tests.slice(0, last + 1), crossesNeeded, { AND: (a, b) => a + b, OR: Math.min }) > 1;
+  return tests.some(needsTwo);
+}

@@ -61,6 +61,14 @@ export function isPeriodAllowed(period: RollingPeriod, timeframe: Timeframe, now
   return periodProblems({ timeframe, period, customStart: null, customEnd: null }, now).length === 0;
 }
 
+/** `period`, or the one closest to it in length that suits the timeframe. */
+export function nearestAllowedPeriod(period: RollingPeriod, timeframe: Timeframe, now: number): RollingPeriod {
+  const distance = (other: RollingPeriod) => Math.abs(PERIOD_IDS.indexOf(other) - PERIOD_IDS.indexOf(period));
+  return PERIOD_IDS.filter((other) => isPeriodAllowed(other, timeframe, now)).sort(
+    (a, b) => distance(a) - distance(b),
+  )[0];
+}
+
 function dateProblem({ customStart, customEnd }: PeriodChoice, now: number): Problem | undefined {
   const start = startOfDay(customStart);
   const end = startOfDay(customEnd);

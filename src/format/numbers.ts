@@ -1,3 +1,5 @@
+import type { Grain } from './parseNumber';
+
 export const MINUS = '−';
 
 /** Digits with thousands separators and a true minus sign. What rounds to zero has no sign. */
@@ -10,6 +12,12 @@ export function formatNumber(value: number, decimals = 0): string {
 /** As many decimals as the value needs, up to eight. */
 export function formatPlain(value: number): string {
   return formatNumber(value, Math.abs(value) < 1e6 ? 8 : 2).replace(/\.?0+$/, '');
+}
+
+/** A number as a field shows it. In a `fine` field "1,000" would not read back, so there it has no separators. */
+export function formatForField(value: number, grain: Grain): string {
+  const text = formatPlain(value).replace(MINUS, '-');
+  return grain === 'coarse' ? text : text.replace(/,/g, '');
 }
 
 /** Gain and loss always carry a sign, which goes before `prefix`: "+$5.00". */

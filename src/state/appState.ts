@@ -4,6 +4,7 @@ import { openCandleCache, withPriorityOver } from '../storage/candleCache';
 import { createDraft } from './draft';
 import { createHistory } from './history';
 import { createMarkets } from './markets';
+import { createOptimizer } from './optimizer';
 import { createPriceTask } from './priceTask';
 import { createPrompts } from './prompts';
 import { createRunner } from './runner';
@@ -33,6 +34,7 @@ export function createAppState(services: Services) {
     history,
     markets,
     runner,
+    optimizer: createOptimizer(services, runner, createTask),
     createTask,
     /** Reads what is stored. It never rejects: each store reports its own health. */
     load: () => Promise.all([settings.load(), draft.load(), history.load()]),

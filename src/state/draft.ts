@@ -3,7 +3,7 @@ import type { Strategy } from '../engine/strategy';
 import type { Health } from '../storage/document';
 import type { KeyValueStore } from '../storage/keyValueStore';
 import type { Draft } from '../storage/preferences';
-import type { Prompts } from './prompts';
+import type { Prompts, Toast } from './prompts';
 
 import { atom } from 'nanostores';
 
@@ -19,14 +19,21 @@ export function createDraft(store: KeyValueStore, prompts: Prompts) {
   /** Whether the rule on screen would be lost in a restart. */
   const $unsaved = atom(false);
   let stored = DRAFT_FORMAT.initial;
+  let undo: Toast['action'] | null = null;
 
   const document = openDocument(store, DRAFT_FORMAT, ({ data, health }) => {
     stored = data;
     $health.set(health);
   });
 
-  function set({ strategy, ...rest }: Draft) {
-    $draft.set({ ...rest, strategy: { ...strategy, presetId: matchPreset(strategy)?.id ?? null } });
+  function set(next: Draft, undoMessage?: string) {
+    const before = $draft.get();
+    const presetId = matchPreset(next.strategy)?.id ?? null;
+    $draft.set(presetId === next.strategy.presetId ? next : { ...next, strategy: { ...next.strategy, presetId } });
+    // Undo goes back to the whole of `before`, so the offer must not outlast a further edit.
+    if (prompts.$toast.get()?.action === undo) prompts.expireToast();
+    undo = { label: 'Undo', run: () => set(before) };
+    if (undoMessage) prompts.toast({ message: undoMessage, action: undo });
     document
       .update((data) => (data === $draft.get() ? null : { data: $draft.get() }))
       .then(
@@ -45,9 +52,10 @@ export function createDraft(store: KeyValueStore, prompts: Prompts) {
       $draft.set(stored);
     },
 
-    edit(patch: Partial<Strategy>) {
+    /** With `undoMessage`, a toast says it and offers Undo. */
+    edit(patch: Partial<Strategy>, undoMessage?: string) {
       const draft = $draft.get();
-      set(withStrategy(draft, { ...draft.strategy, ...patch }));
+      set(withStrategy(draft, { ...draft.strategy, ...patch }), undoMessage);
     },
 
     /** `field` is `sizingValue` or a parameter such as `buy1.fast`. */
@@ -61,10 +69,7 @@ export function createDraft(store: KeyValueStore, prompts: Prompts) {
     },
 
     /** Puts a whole rule in the Builder, and says so in a toast that can undo it. */
-    replace(strategy: Strategy, origin: SearchOrigin | null, message: string) {
-      const before = $draft.get();
-      set({ strategy, origin, typed: {} });
-      prompts.toast({ message, action: { label: 'Undo', run: () => set(before) } });
-    },
+    replace: (strategy: Strategy, origin: SearchOrigin | null, message: string) =>
+      set({ strategy, origin, typed: {} }, message),
   };
 }

@@ -1,4 +1,4 @@
-import type { Strategy } from '../engine/strategy';
+import type { Condition, Rule, Strategy } from '../engine/strategy';
 import type { Grain } from '../format/parseNumber';
 import type { Draft } from '../storage/preferences';
 
@@ -9,20 +9,20 @@ import { allRows, paramKey } from '../engine/strategy';
 import { ruleProblems } from '../engine/validate';
 import { parseNumber } from '../format/parseNumber';
 
-/** A strategy's number fields, each with how its text is read. */
-function numberFields(strategy: Strategy): Record<string, Grain> {
-  const fields: Record<string, Grain> = { sizingValue: strategy.sizingMode === 'amount' ? 'coarse' : 'fine' };
-  for (const { id, type } of allRows(strategy)) {
-    for (const [name, spec] of Object.entries(CONDITIONS[type].params)) {
-      fields[paramKey(id, name)] = spec.whole ? 'coarse' : 'fine';
-    }
-  }
-  return fields;
+/** The message to show beside each field that has one. */
+export type FieldProblems = Record<string, string | undefined>;
+
+/** How the text of one of a rule's number fields is read. */
+export function grainOf(rule: Rule, field: string): Grain {
+  if (field === 'sizingValue') return rule.sizingMode === 'amount' ? 'coarse' : 'fine';
+  const isCount = ({ id, type }: Condition) =>
+    Object.entries(CONDITIONS[type].params).some(([name, spec]) => spec.whole && paramKey(id, name) === field);
+  return allRows(rule).some(isCount) ? 'coarse' : 'fine';
 }
 
 /** The draft with `text` in a number field. The strategy takes the value only if the text reads as one. */
 export function withTyped(draft: Draft, field: string, text: string): Draft {
-  const { value } = parseNumber(text, numberFields(draft.strategy)[field]);
+  const { value } = parseNumber(text, grainOf(draft.strategy, field));
   let { strategy } = draft;
   if (value !== undefined && Number.isFinite(value)) {
     strategy = field === 'sizingValue' ? { ...strategy, sizingValue: value } : withValues(strategy, { [field]: value });
@@ -31,16 +31,16 @@ export function withTyped(draft: Draft, field: string, text: string): Draft {
 }
 
 /** The typed texts that do not read as numbers, each with the reason. */
-export function unreadable({ strategy, typed }: Draft): Record<string, string> {
-  const problems = Object.entries(numberFields(strategy)).flatMap(([field, grain]) => {
-    const problem = field in typed ? parseNumber(typed[field], grain).problem : undefined;
-    return problem ? [[field, problem] as const] : [];
-  });
-  return Object.fromEntries(problems);
+export function unreadable({ strategy, typed }: Draft): FieldProblems {
+  const problems = Object.entries(typed).map(([field, text]) => [
+    field,
+    parseNumber(text, grainOf(strategy, field)).problem,
+  ]);
+  return Object.fromEntries(problems.filter(([, problem]) => problem));
 }
 
-/** The message to show beside each field that keeps the draft from running. */
-export function draftProblems(draft: Draft, now: number): Record<string, string | undefined> {
+/** All that keeps the draft from running. */
+export function draftProblems(draft: Draft, now: number): FieldProblems {
   const problems = [...periodProblems(draft.strategy, now), ...ruleProblems(draft.strategy)];
   return { ...Object.fromEntries(problems.map(({ field, message }) => [field, message])), ...unreadable(draft) };
 }

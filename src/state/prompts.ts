@@ -29,13 +29,12 @@ export type Prompts = ReturnType<typeof createPrompts>;
 
 /** The toast and the question that are showing, one of each at most. */
 export function createPrompts() {
-  const $toast = atom<(Toast & { id: number }) | null>(null);
+  const $toast = atom<Toast | null>(null);
   const $question = atom<(Question & { answer(yes: boolean): void }) | null>(null);
-  let toasts = 0;
 
   function replaceToast(next: Toast | null) {
     const replaced = $toast.get();
-    $toast.set(next && { ...next, id: ++toasts });
+    $toast.set(next);
     replaced?.onExpire?.();
   }
 

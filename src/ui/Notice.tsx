@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+
+import { View } from 'react-native';
+
+import { Button } from './Button';
+import { layout } from './Frame';
+import { Text } from './Text';
+import { makeStyles, RADIUS } from './theme';
+
+export interface NoticeProps {
+  tone: 'info' | 'warning' | 'error';
+  title: string;
+  message?: string;
+  actions?: readonly { label: string; run(): void }[];
+  /** Sits in the top right corner, such as an ⓘ or a close button. */
+  corner?: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A tinted card with a coloured edge: advice, a banner or a failure. */
+export function Notice({ tone, title, message, actions = [], corner, style }: NoticeProps) {
+  const styles = useStyles();
+  return (
+    <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, styles[tone], style]}>
+      <View style={styles.top}>
+        <View style={[layout.fill, styles.words, actions.length > 0 && styles.beforeActions]}>
+          <Text variant="label">{title}</Text>
+          {message !== undefined && <Text>{message}</Text>}
+        </View>
+        {corner}
+      </View>
+      {actions.length > 0 && (
+        <View style={styles.actions}>
+          {actions.map(({ label, run }) => (
+            <Button key={label} kind="plain" label={label} onPress={run} style={layout.shrink} />
+          ))}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  notice: { borderRadius: RADIUS.field, borderLeftWidth: 3 },
+  info: { backgroundColor: colors.buyTint, borderLeftColor: colors.buy },
+  warning: { backgroundColor: colors.warningTint, borderLeftColor: colors.warning },
+  error: { backgroundColor: colors.lossTint, borderLeftColor: colors.loss },
+  top: { flexDirection: 'row', alignItems: 'flex-start' },
+  words: { paddingLeft: 12, paddingRight: 8, paddingVertical: 11, gap: 2 },
+  beforeActions: { paddingBottom: 0 },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 4, columnGap: 4 },
+}));
