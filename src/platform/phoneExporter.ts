@@ -1,0 +1,5 @@
+import type { Exporter } from '../export/exporter';
+
+export function createPhoneExporter(): Exporter {
+  return {};
+}

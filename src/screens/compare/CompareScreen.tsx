@@ -1,0 +1,9 @@
+import { Screen } from '../shared/Screen';
+
+export function CompareScreen() {
+  return (
+    <Screen title="Compare" pushed>
+      {null}
+    </Screen>
+  );
+}

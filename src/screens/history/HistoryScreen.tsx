@@ -1,0 +1,5 @@
+import { Screen } from '../shared/Screen';
+
+export function HistoryScreen() {
+  return <Screen title="History">{null}</Screen>;
+}

@@ -1,0 +1,9 @@
+import { Screen } from '../shared/Screen';
+
+export function ArticleScreen() {
+  return (
+    <Screen title="Article" pushed>
+      {null}
+    </Screen>
+  );
+}

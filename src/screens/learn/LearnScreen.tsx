@@ -1,0 +1,5 @@
+import { Screen } from '../shared/Screen';
+
+export function LearnScreen() {
+  return <Screen title="Learn">{null}</Screen>;
+}

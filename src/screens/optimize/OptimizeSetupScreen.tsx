@@ -1,0 +1,9 @@
+import { Screen } from '../shared/Screen';
+
+export function OptimizeSetupScreen() {
+  return (
+    <Screen title="OptimizeSetup" pushed>
+      {null}
+    </Screen>
+  );
+}

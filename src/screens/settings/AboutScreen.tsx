@@ -1,0 +1,9 @@
+import { Screen } from '../shared/Screen';
+
+export function AboutScreen() {
+  return (
+    <Screen title="About" pushed>
+      {null}
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import type { StyleProp, ViewStyle } from 'react-native';
+import type { Topic } from '../../learn/topics';
+import type { StatProps } from '../../ui/Stat';
+
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { createContext, useContext, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '../../ui/Button';
+import { Stat } from '../../ui/Stat';
+import { RADIUS, TOUCH_SIZE } from '../../ui/theme';
+import { Touch } from '../../ui/Touch';
+import { TopicSheet } from '../learn/TopicSheet';
+
+const ExplainContext = createContext<(topic: Topic) => void>(() => undefined);
+
+export function InfoProvider({ children }: { children: ReactNode }) {
+  const [topic, setTopic] = useState<Topic>();
+  return (
+    <ExplainContext value={setTopic}>
+      {children}
+      {topic && <TopicSheet topic={topic} onClose={() => setTopic(undefined)} />}
+    </ExplainContext>
+  );
+}
+
+/** Gives a function that opens a topic's glossary entry in a sheet. */
+export function useExplain() {
+  return useContext(ExplainContext);
+}
+
+/** The ⓘ beside a term. `about` is the term, for screen readers. */
+export function InfoButton({ topic, about, style }: { topic: Topic; about: string; style?: StyleProp<ViewStyle> }) {
+  const explain = useExplain();
+  return (
+    <IconButton icon={faCircleInfo} size={15} label={`About ${about}`} onPress={() => explain(topic)} style={style} />
+  );
+}
+
+/** A figure that explains itself on a tap. */
+export function InfoStat({ topic, style, ...stat }: StatProps & { topic: Topic; style?: StyleProp<ViewStyle> }) {
+  const explain = useExplain();
+  return (
+    <Touch
+      aria-label={`${stat.label} ${stat.value}`}
+      accessibilityHint="Explains this figure"
+      onPress={() => explain(topic)}
+      style={[styles.stat, style]}
+    >
+      <Stat {...stat} />
+    </Touch>
+  );
+}
+
+const styles = StyleSheet.create({
+  stat: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center', borderRadius: RADIUS.tag },
+});
