@@ -1,0 +1,5 @@
+import type { Exporter } from '../../src/export/exporter';
+
+export function createBrowserExporter(): Exporter {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { SearchWorkers } from '../../src/optimizer/workers';
+
+export function createBrowserWorkers(): SearchWorkers {
+  return {};
+}
