@@ -1,0 +1,39 @@
+// Gives every Jest test a newly installed app on a phone with no real network, and fails it on any console error.
+import { format } from 'node:util';
+
+import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+import { NativeModules } from 'react-native';
+import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
+
+import { answerAsBitstamp } from './bitstamp';
+import { createNativeModules } from './nativeModules';
+
+jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
+jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
+
+/** A library keeps the module that it found at import, so each is renewed in place. */
+function renewNativeModules() {
+  for (const [name, methods] of Object.entries(createNativeModules())) {
+    NativeModules[name] = Object.assign(NativeModules[name] ?? {}, methods);
+  }
+}
+
+renewNativeModules();
+configure({ asyncUtilTimeout: 60_000 });
+// The bottom sheet passes dependency lists that only the web needs, and Reanimated warns about each.
+configureReanimatedLogger({ level: ReanimatedLogLevel.error });
+delete global.fetch;
+
+let errors;
+
+beforeEach(() => {
+  renewNativeModules();
+  clearAllMockStorages();
+  axios.defaults.adapter = jest.fn(answerAsBitstamp);
+  errors = [];
+  jest.spyOn(console, 'error').mockImplementation((...parts) => errors.push(format(...parts)));
+});
+
+afterEach(() => expect(errors).toEqual([]));
