@@ -24,6 +24,11 @@ export function formatDateSpan(first: number, last: number, separator = '–'): 
   return `${sameYear ? formatUtc(first, 'D MMM') : formatDate(first)} ${separator} ${formatDate(last)}`;
 }
 
+/** The dates that a run really covered. */
+export function formatSpanOf(run: { dataStart: string; dataEnd: string }): string {
+  return formatDateSpan(Date.parse(run.dataStart), Date.parse(run.dataEnd));
+}
+
 /** When the user did something. This alone follows the device's zone, because "Today" means their day. */
 export function formatDayOfAction(time: number, now: number): string {
   const day = moment(time);

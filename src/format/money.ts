@@ -11,7 +11,10 @@ export type ForeignCurrency = Exclude<Currency, 'USD'>;
 
 export const CURRENCY_IDS = Object.keys(CURRENCIES) as Currency[];
 
-/** `exact` keeps the cents. `brief` is for lists and sentences: whole units from 10 up, and "1.25M" from a million. */
+/**
+ * `exact` keeps the cents for as long as they fit a small phone, which is under ten million. `brief` is for lists and
+ * sentences: whole units from 10 up, and "1.25M" from a million.
+ */
 export type Precision = 'exact' | 'brief';
 
 /** Shows P/L, which is always stored in USD, in the display currency. */
@@ -34,7 +37,7 @@ export function createMoney(currency: Currency, usdPerUnit: number): Money {
   const pnl = (usd: number, precision: Precision = 'exact') => {
     const value = usd / usdPerUnit;
     const size = Math.abs(value);
-    if (precision === 'exact') return formatSigned(value, 2, symbol);
+    if (precision === 'exact' && size < 1e7) return formatSigned(value, 2, symbol);
     const large = LARGE_UNITS.find(([unit]) => size >= unit);
     if (large) return formatSigned(value / large[0], 2, symbol) + large[1];
     return formatSigned(value, size >= 10 || size === 0 ? 0 : 2, symbol);

@@ -66,11 +66,11 @@ export function createHistory(storage: KeyValueStore, prompts: Prompts) {
     prompts.toast({ message, action: { label: 'Undo', run: undo }, onExpire: () => void store.release(removal) });
   }
 
-  function relabel(change: (run: Run) => Partial<RunLabels> | null): Promise<boolean> {
+  async function relabel(change: (run: Run) => Partial<RunLabels> | null): Promise<void> {
+    if ($runs.get().some(change)) await store.relabel(change);
     if ($unsaved.get().some(({ run }) => change(run))) {
       $unsaved.set($unsaved.get().map((unsaved) => ({ ...unsaved, run: { ...unsaved.run, ...change(unsaved.run) } })));
     }
-    return $runs.get().some(change) ? prompts.attempt(store.relabel(change)) : Promise.resolve(true);
   }
 
   const knownDetail = (id: string) =>
@@ -88,6 +88,8 @@ export function createHistory(storage: KeyValueStore, prompts: Prompts) {
     ]),
     load: store.load,
     knownDetail,
+
+    readCurves: async (run: Run) => knownDetail(run.id)?.curves ?? store.readCurves(run),
 
     async readDetail(run: Run): Promise<BacktestDetail> {
       const detail = knownDetail(run.id) ?? (await store.readDetail(run));
@@ -114,9 +116,10 @@ export function createHistory(storage: KeyValueStore, prompts: Prompts) {
       return prompts.attempt((saved.length > 0 ? store.remove(saved) : Promise.resolve([])).then(announce));
     },
 
+    /** Rejects when it cannot be saved, as `replaceTag` does, for the sheet to say so beside the text. */
     setLabels: (id: string, labels: Partial<RunLabels>) => relabel((run) => (run.id === id ? labels : null)),
 
-    toggleStar: (id: string) => relabel((run) => (run.id === id ? { starred: !run.starred } : null)),
+    toggleStar: (id: string) => prompts.attempt(relabel((run) => (run.id === id ? { starred: !run.starred } : null))),
 
     /** Renames a tag in every run, merging it with one that has the new name. With no new name it is removed. */
     replaceTag(from: string, to: string | null) {

@@ -91,9 +91,16 @@ function* unpackPieces(log: TradeLog, texts: (string | null)[], firstPiece: numb
   }
 }
 
+/** A run's curves and counts, without its trades. */
+export async function readHead(store: KeyValueStore, id: string) {
+  const [key] = detailKeys(id, 0);
+  const head = open((await store.getMany([key]))[key], headSchema);
+  return { ...head, curves: { ...head.curves, time: unpackTimes(head.curves.time) } };
+}
+
 export async function readDetail(store: KeyValueStore, id: string, count: number): Promise<BacktestDetail> {
-  const [headKey, ...pieceKeys] = detailKeys(id, count);
-  const { curves, firing, readingLabels } = open((await store.getMany([headKey]))[headKey], headSchema);
+  const pieceKeys = detailKeys(id, count).slice(1);
+  const { curves, firing, readingLabels } = await readHead(store, id);
   const blank = <Name extends string>(names: readonly Name[]) =>
     Object.fromEntries(names.map((name) => [name, new Float64Array(count)])) as Record<Name, Float64Array>;
   const trades = { count, columns: blank(TRADE_COLUMNS), readings: blank(readingLabels) };
@@ -103,5 +110,5 @@ export async function readDetail(store: KeyValueStore, id: string, count: number
     const texts = keys.map((key) => values[key]);
     await paceSteps(unpackPieces(trades, texts, piece));
   }
-  return { trades, curves: { ...curves, time: unpackTimes(curves.time) }, firing };
+  return { trades, curves, firing };
 }

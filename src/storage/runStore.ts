@@ -6,7 +6,7 @@ import type { RunList } from './runList';
 
 import { paceSteps } from '../engine/steps';
 import { openDocument, StorageError } from './document';
-import { detailKeys, packDetail, readDetail } from './runDetail';
+import { detailKeys, packDetail, readDetail, readHead } from './runDetail';
 import { RUN_LIST_FORMAT } from './runList';
 
 export const MAX_RUNS = 100;
@@ -50,6 +50,8 @@ export function openRunStore(store: KeyValueStore, publish: (now: Snapshot<RunLi
     load: () => document.load().then(sweep),
 
     readDetail: (run: Run) => readDetail(store, run.id, run.metrics.trades),
+
+    readCurves: async (run: Run) => (await readHead(store, run.id)).curves,
 
     /** With a full list, this saves only if `replacing` is the id of the oldest unstarred run. */
     async save(run: Run, detail: BacktestDetail, replacing?: string): Promise<SaveOutcome> {

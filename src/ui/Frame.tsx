@@ -35,6 +35,11 @@ export const layout = StyleSheet.create({
   shrink: { flexShrink: 1 },
   /** A block within the gutters, set off from what is above it. */
   card: { marginHorizontal: GUTTER, marginTop: 12 },
+  inset: { marginHorizontal: GUTTER },
+  /** The content of a scrolling page. */
+  page: { paddingBottom: GUTTER },
+  /** Figures across the width. */
+  spread: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: 12 },
   row: { flexDirection: 'row', alignItems: 'center' },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });

@@ -44,7 +44,7 @@ export function Text({ variant = 'body', color, weight, align, figures, style, .
   const { colors } = useTheme();
   return (
     <NativeText
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={variant === 'hero' ? 1.1 : MAX_FONT_SCALE}
       {...props}
       style={[
         variants[variant],

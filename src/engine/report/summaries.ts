@@ -4,6 +4,8 @@ import moment from 'moment';
 
 import { DAY_MS } from '../timeframes';
 
+export type SummaryUnit = 'month' | 'isoWeek';
+
 export interface SummaryRow {
   /** The first moment of the month or ISO week, UTC; null for the row of trades that are still open. */
   start: number | null;
@@ -13,7 +15,7 @@ export interface SummaryRow {
 }
 
 /** Trades grouped by exit time, oldest first. Open trades come last in a row of their own, so rows add up to the total. */
-export function summarize({ count, columns }: TradeLog, unit: 'month' | 'isoWeek'): SummaryRow[] {
+export function summarize({ count, columns }: TradeLog, unit: SummaryUnit): SummaryRow[] {
   const rows = new Map<number | null, SummaryRow>();
   const startByDay = new Map<number, number>();
   const startOf = (time: number) => {

@@ -7,6 +7,7 @@ import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useApp } from '../../state/context';
 import { draftProblems } from '../../state/draftFields';
 import { Button } from '../../ui/Button';
+import { layout } from '../../ui/Frame';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
 import { useNavigator, useShowFinishedRun } from '../shared/routes';
@@ -53,7 +54,7 @@ export function BuilderScreen() {
 
   return (
     <Screen title="Builder" aside={<PresetMenu presetId={strategy.presetId} />}>
-      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+      <ScrollView ref={scroller} keyboardShouldPersistTaps="handled" contentContainerStyle={layout.page}>
         <DraftNotices draft={draft} />
         {section('period', <PeriodSection strategy={strategy} problems={problems} />)}
         {section('buy', <SideSection side="buy" rows={strategy.buy} problems={problems} />)}
@@ -87,7 +88,6 @@ export function BuilderScreen() {
 }
 
 const styles = StyleSheet.create({
-  form: { paddingBottom: GUTTER },
   footer: { paddingHorizontal: GUTTER, paddingTop: 8, paddingBottom: 10, gap: 8 },
   buttons: { flexDirection: 'row', gap: 10 },
   optimize: { minWidth: '33%' },

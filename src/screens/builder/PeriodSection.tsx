@@ -92,7 +92,7 @@ export function PeriodSection({ strategy, problems }: { strategy: Strategy; prob
           {range.from < range.to &&
             ` · ${formatDateSpan(range.from, range.to - 1)} UTC · ${formatCount(countCandles(range, timeframe), 'candle')}`}
         </Text>
-        <InfoButton topic="timeframe" about="timeframes" />
+        <InfoButton topic="timeframe" about="timeframes" flush />
       </View>
     </View>
   );
@@ -101,5 +101,5 @@ export function PeriodSection({ strategy, problems }: { strategy: Strategy; prob
 const styles = StyleSheet.create({
   pair: { flexDirection: 'row', gap: 10 },
   dates: { marginTop: 10, alignItems: 'flex-start' },
-  summary: { flexDirection: 'row', alignItems: 'center', marginRight: -14, marginBottom: -6 },
+  summary: { flexDirection: 'row', alignItems: 'center', marginBottom: -6 },
 });

@@ -30,7 +30,7 @@ export function SizingSection({ sizing, problem }: { sizing: Sizing; problem: st
   return (
     <>
       <Caption title="Each trade">
-        <InfoButton topic="sizing" about="trade size" style={styles.info} />
+        <InfoButton topic="sizing" about="trade size" flush />
       </Caption>
       <View style={styles.sizing}>
         <ChipGroup name="Trade size" options={MODES} value={sizing.sizingMode} onChange={setMode} />
@@ -48,7 +48,6 @@ export function SizingSection({ sizing, problem }: { sizing: Sizing; problem: st
 }
 
 const styles = StyleSheet.create({
-  info: { marginRight: -14 },
   sizing: {
     flexDirection: 'row',
     flexWrap: 'wrap',

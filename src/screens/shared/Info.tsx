@@ -30,11 +30,26 @@ export function useExplain() {
   return useContext(ExplainContext);
 }
 
-/** The ⓘ beside a term. `about` is the term, for screen readers. */
-export function InfoButton({ topic, about, style }: { topic: Topic; about: string; style?: StyleProp<ViewStyle> }) {
+interface InfoButtonProps {
+  topic: Topic;
+  /** The term, for screen readers. */
+  about: string;
+  /** Lines the icon up with the gutter, letting its touch area hang over. */
+  flush?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** The ⓘ beside a term. */
+export function InfoButton({ topic, about, flush, style }: InfoButtonProps) {
   const explain = useExplain();
   return (
-    <IconButton icon={faCircleInfo} size={15} label={`About ${about}`} onPress={() => explain(topic)} style={style} />
+    <IconButton
+      icon={faCircleInfo}
+      size={15}
+      label={`About ${about}`}
+      onPress={() => explain(topic)}
+      style={[flush && styles.flush, style]}
+    />
   );
 }
 
@@ -54,5 +69,6 @@ export function InfoStat({ topic, style, ...stat }: StatProps & { topic: Topic; 
 }
 
 const styles = StyleSheet.create({
+  flush: { marginRight: -14, marginLeft: -10 },
   stat: { minHeight: TOUCH_SIZE, minWidth: TOUCH_SIZE, justifyContent: 'center', borderRadius: RADIUS.tag },
 });

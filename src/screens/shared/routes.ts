@@ -49,3 +49,8 @@ export function useShowFinishedRun() {
     else prompts.toast({ message: `“${run.name}” has finished`, action: { label: 'View', run: open } });
   };
 }
+
+export function useOpenRunInBuilder() {
+  const open = useOpenInBuilder();
+  return (run: Run) => open(run.strategy, run.origin, `Loaded “${run.name}”`);
+}

@@ -1,0 +1,58 @@
+import type { Run } from '../../storage/run';
+
+import { StyleSheet, View } from 'react-native';
+
+import { formatNumber, formatPercent } from '../../format/numbers';
+import { originLine } from '../../format/overfit';
+import { formatSizing } from '../../format/rule';
+import { useMoney } from '../../state/context';
+import { layout } from '../../ui/Frame';
+import { Text } from '../../ui/Text';
+import { GUTTER, TOUCH_SIZE } from '../../ui/theme';
+import { Touch } from '../../ui/Touch';
+import { InfoStat, useExplain } from '../shared/Info';
+import { Pnl } from '../shared/Pnl';
+import { RunBadges } from '../shared/RunBadges';
+
+export function Headline({ run }: { run: Run }) {
+  const money = useMoney();
+  const explain = useExplain();
+  const { metrics, checks, figures } = run;
+  const open = figures.byExit.find(({ exitRow }) => exitRow === null);
+  return (
+    <View role="group" aria-label="Headline figures" style={styles.headline}>
+      <Text variant="small">Total P/L on {formatSizing(run.strategy)} a trade, before fees</Text>
+      <View style={layout.spread}>
+        <Touch accessibilityHint="Explains total P/L" onPress={() => explain('totalPnl')} style={styles.amount}>
+          <Pnl variant="hero" usd={metrics.totalPnl} />
+        </Touch>
+        <Touch onPress={() => explain('buyHoldPnl')} style={[styles.amount, styles.hold]}>
+          <Text variant="small">
+            Buy and hold <Pnl variant="small" usd={checks.buyHoldPnl} precision="brief" />
+          </Text>
+        </Touch>
+      </View>
+      <View style={layout.spread}>
+        <InfoStat topic="score" label="Score" value={formatNumber(metrics.score, 1)} />
+        <InfoStat topic="winRate" label="Win rate" value={metrics.trades > 0 ? formatPercent(metrics.winRate) : '–'} />
+        <InfoStat topic="trades" label="Trades" value={formatNumber(metrics.trades)} />
+        <InfoStat topic="maxDrawdownPct" label="Max drawdown" value={formatPercent(metrics.maxDrawdownPct, 1)} />
+      </View>
+      <Text variant="small">
+        {open && `Includes ${money.pnl(open.pnl, 'brief')} not yet sold. `}Historical, and guarantees nothing.
+      </Text>
+      {run.origin && (
+        <Text variant="small" color="warning">
+          {originLine(run.origin, money)}
+        </Text>
+      )}
+      <RunBadges run={run} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { paddingHorizontal: GUTTER, paddingVertical: 10 },
+  amount: { minHeight: TOUCH_SIZE, justifyContent: 'center' },
+  hold: { paddingTop: 12 },
+});

@@ -1,0 +1,53 @@
+import type { Run } from '../../storage/run';
+
+import { StyleSheet, View } from 'react-native';
+
+import { SIDES } from '../../engine/strategy';
+import { formatSpanOf } from '../../format/dates';
+import { formatCount } from '../../format/numbers';
+import { formatChain } from '../../format/rule';
+import { RESULT_DISCLAIMER } from '../../learn/disclaimer';
+import { Button } from '../../ui/Button';
+import { Caption } from '../../ui/Caption';
+import { Text } from '../../ui/Text';
+import { GUTTER } from '../../ui/theme';
+import { useOpenRunInBuilder } from '../shared/routes';
+
+/** What was tested, on which candles, and the user's note on it. */
+export function RuleSection({ run }: { run: Run }) {
+  const openInBuilder = useOpenRunInBuilder();
+  return (
+    <>
+      <Caption title="The rule">
+        <Button kind="plain" label="Open in Builder" onPress={() => openInBuilder(run)} style={styles.open} />
+      </Caption>
+      <View style={styles.body}>
+        {SIDES.map((side) => (
+          <Text key={side} color="strong">
+            <Text variant="label" color={side}>
+              {side === 'buy' ? 'Buy' : 'Sell'}
+            </Text>{' '}
+            {formatChain(run.strategy[side])}
+          </Text>
+        ))}
+        <Text variant="small">
+          BTC/USD · {formatSpanOf(run)} UTC · {formatCount(run.candleCount, 'candle')} of {run.strategy.timeframe}.{' '}
+          {RESULT_DISCLAIMER}
+        </Text>
+      </View>
+      {run.note !== '' && (
+        <>
+          <Caption title="Your note" />
+          <Text selectable style={styles.body}>
+            {run.note}
+          </Text>
+        </>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  open: { marginRight: -8 },
+  body: { paddingHorizontal: GUTTER, paddingBottom: 12, gap: 4 },
+});
