@@ -1,0 +1,4 @@
+/** `items` without `item` if it has it, and with it if not. */
+export function toggled<T>(items: readonly T[], item: T): T[] {
+  return items.includes(item) ? items.filter((other) => other !== item) : [...items, item];
+}
