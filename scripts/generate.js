@@ -1,8 +1,12 @@
-// Bundles each src/pages/<name>.page.ts into the string module src/generated/<name>Script.ts.
+// Bundles each src/pages/<name>.page.ts into the string module src/generated/<name>Script.ts, and writes what About
+// shows beside them.
 // Metro, Vite, Vitest, Jest and the type check all call this first, so a page cannot fall behind the source.
 const { existsSync, mkdirSync, readdirSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 const { buildSync } = require('esbuild');
+
+const { version } = require('../package.json');
+const { collectLicences } = require('./licences');
 
 const PAGES = join(__dirname, '../src/pages');
 const GENERATED = join(__dirname, '../src/generated');
@@ -30,6 +34,8 @@ function bundlePage(file) {
 function generate() {
   mkdirSync(GENERATED, { recursive: true });
   mkdirSync(PAGES, { recursive: true });
+  writeModule('version', 'string', version);
+  writeModule('licences', '{ name: string; licence: string; text: string }[]', collectLicences());
   for (const file of readdirSync(PAGES).filter((name) => name.endsWith(PAGE_SUFFIX))) {
     writeModule(`${file.slice(0, -PAGE_SUFFIX.length)}Script`, 'string', bundlePage(file));
   }
