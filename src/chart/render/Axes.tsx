@@ -1,0 +1,61 @@
+import type { ComponentProps, ReactNode } from 'react';
+import type { Tick } from '../viewport/sheet';
+
+import { StyleSheet, View } from 'react-native';
+import Animated from 'react-native-reanimated';
+
+import { Text } from '../../ui/Text';
+import { TIME_LABEL_WIDTH } from '../viewport/timeTicks';
+import { useTextRoom } from './measures';
+
+/** From the plot's edge to the text of the value axis. */
+export const AXIS_INSET = 7;
+
+/** The labels to the right of a pane. It lies over its parent's right edge. */
+export function ValueAxis({ ticks }: { ticks: readonly Tick[] }) {
+  const { axisWidth, tagHeight } = useTextRoom();
+  return ticks.map(({ at, label }, index) => (
+    <View key={index} style={[styles.value, { top: at - tagHeight / 2, width: axisWidth, height: tagHeight }]}>
+      <Text variant="axis" figures numberOfLines={1} adjustsFontSizeToFit>
+        {label}
+      </Text>
+    </View>
+  ));
+}
+
+interface TimeLabelsProps {
+  ticks: readonly Tick[];
+  /** Labels that would be cut off at 0 or at this width are left out. */
+  width: number;
+  labelStyle?: ComponentProps<typeof Animated.View>['style'];
+}
+
+export function TimeLabels({ ticks, width, labelStyle }: TimeLabelsProps) {
+  const half = (TIME_LABEL_WIDTH * useTextRoom().textScale) / 2;
+  const whole = ticks.filter(({ at, label }) => Math.min(at, width - at) >= (half * label.length) / 9);
+  return whole.map(({ at, label }, index) => (
+    <Animated.View key={index} style={[styles.time, { left: at - half, width: 2 * half }, labelStyle]}>
+      <Text variant="axis" figures align="center" numberOfLines={1}>
+        {label}
+      </Text>
+    </Animated.View>
+  ));
+}
+
+/** The row under the last pane, which names the time zone in its corner. */
+export function TimeAxis({ children }: { children?: ReactNode }) {
+  const { axisWidth, axisHeight } = useTextRoom();
+  return (
+    <View style={{ height: axisHeight }}>
+      {children}
+      <View style={[styles.value, { width: axisWidth, height: axisHeight }]}>
+        <Text variant="axis">UTC</Text>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  value: { position: 'absolute', right: 0, paddingLeft: AXIS_INSET, justifyContent: 'center' },
+  time: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
+});

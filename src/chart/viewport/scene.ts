@@ -1,0 +1,54 @@
+import type { Caret } from './carets';
+import type { ChartData } from './chartData';
+import type { PaneScene, Strip } from './paneScene';
+import type { Viewport } from './viewport';
+
+import { firstAtOrAfter } from '../../engine/candles';
+import { oscillatorScene } from './paneScene';
+import { priceScene } from './priceScene';
+import { bucketsOf } from './thin';
+import { candleTicks } from './timeTicks';
+import { stripAround, xOfCandle } from './viewport';
+
+export interface SceneOptions {
+  /** The width of the viewport, in points. */
+  width: number;
+  /** One for each pane. */
+  heights: readonly number[];
+  textScale: number;
+  /** How many viewports wide the strip is. */
+  screens: number;
+  /** Left out, the price axis chooses for itself. */
+  isLog?: boolean;
+  chosenTrade?: number;
+  /** A line is drawn after the candle that opened at this time. */
+  dividerTime?: number;
+}
+
+/** A price chart as geometry: a strip around one viewport, with every axis fitted to that viewport. */
+export interface Scene {
+  view: Viewport;
+  strip: Strip;
+  panes: PaneScene[];
+  carets: Caret[];
+}
+
+export function sceneOf(data: ChartData, view: Viewport, options: SceneOptions): Scene {
+  const { heights, dividerTime } = options;
+  const { time } = data.market.candles;
+  const stretch = stripAround(view, options.screens, data.period);
+  const width = (options.width * stretch.span) / view.span;
+  const dividers = dividerTime === undefined ? [] : [firstAtOrAfter(time, dividerTime + 1) - 0.5];
+  const strip: Strip = {
+    ...stretch,
+    width,
+    buckets: bucketsOf(stretch, width, data.period),
+    ticks: candleTicks(time, stretch, width, options.textScale),
+    dividers: dividers.map((candle) => xOfCandle(candle, stretch, width)).filter((x) => x >= 0 && x <= width),
+  };
+  const { carets, ...price } = priceScene(data, { view, strip, height: heights[0] }, options);
+  const others = data.panes
+    .slice(1)
+    .map((pane, index) => oscillatorScene(data, pane, { view, strip, height: heights[index + 1] }));
+  return { view, strip, panes: [price, ...others], carets };
+}
