@@ -1,4 +1,5 @@
 import type { Services } from './services';
+import type { Settings } from './storage/preferences';
 
 import { useStore } from '@nanostores/react';
 import { useEffect, useState } from 'react';
@@ -13,7 +14,13 @@ import { Frame, layout } from './ui/Frame';
 import { THEMES } from './ui/theme';
 import { ThemeProvider } from './ui/ThemeProvider';
 
-export function App({ services }: { services: Services }) {
+interface AppProps {
+  services: Services;
+  /** Lets the system's own pickers and bars follow the chosen appearance. */
+  onAppearance?(appearance: Settings['appearance']): void;
+}
+
+export function App({ services, onAppearance }: AppProps) {
   const [app] = useState(() => createAppState(services));
   const [isLoaded, setLoaded] = useState(false);
   const { appearance } = useStore(app.settings.$settings);
@@ -23,6 +30,10 @@ export function App({ services }: { services: Services }) {
   useEffect(() => {
     void app.load().then(() => setLoaded(true));
   }, [app]);
+
+  useEffect(() => {
+    if (isLoaded) onAppearance?.(appearance);
+  }, [isLoaded, appearance, onAppearance]);
 
   return (
     <GestureHandlerRootView style={[layout.fill, { backgroundColor: theme.colors.background }]}>

@@ -65,6 +65,7 @@ body {
 }
 .intro,
 .controls label span,
+.controls .switch-mail,
 .controls .switch-device {
   display: none;
 }
@@ -101,6 +102,7 @@ body {
     font: 22px Inter-SemiBold;
   }
   .controls label,
+  .controls .switch-mail,
   .controls .switch-device {
     display: flex;
     flex-direction: column;

@@ -7,6 +7,7 @@ export const SWITCHES = {
   prices: { label: 'Prices', options: { sample: 'Sample prices', live: 'Live Bitstamp prices' } },
   source: { label: 'Price source', options: FAULTS },
   disk: { label: 'Disk', options: { free: 'Disk free', full: 'Disk full' } },
+  mail: { label: 'Mail', options: { account: 'Mail account', none: 'No mail account' } },
   device: { label: 'Device', options: { phone: 'Phone', small: 'Small phone', tablet: 'Tablet' } },
 };
 

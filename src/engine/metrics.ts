@@ -19,7 +19,7 @@ export interface Metrics extends Drawdown {
 }
 
 /** What a run with gains and no loss counts as in the score. */
-const NO_LOSS_PROFIT_FACTOR = 10;
+export const NO_LOSS_PROFIT_FACTOR = 10;
 
 export function metricsOf(market: Market, { entries, exits }: Fills, holdings: Holdings, sizing: Sizing): Metrics {
   const trades = entries.length;

@@ -14,7 +14,7 @@ export interface Preset {
 }
 
 /** Types in row order, each with the parameters that differ from its defaults. */
-type Rows = Partial<Record<ConditionType, Params>>;
+export type Rows = Partial<Record<ConditionType, Params>>;
 
 interface Recipe extends Omit<Preset, 'strategy'> {
   range: [Timeframe, RollingPeriod];
@@ -127,7 +127,7 @@ const RECIPES: Recipe[] = [
   },
 ];
 
-function rowsOf(side: Side, rows: Rows): Condition[] {
+export function rowsOf(side: Side, rows: Rows): Condition[] {
   return Object.entries(rows).reduce<Condition[]>(
     (built, [type, params]) => withRow(built, side, type as ConditionType, params),
     [],

@@ -13,7 +13,7 @@ export function foldText(text: string): string {
   return tidyLine(text).normalize('NFKC').toLowerCase();
 }
 
-const searchable = (text: string) =>
+export const searchable = (text: string) =>
   foldText(text)
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -28,4 +28,9 @@ export function matcherFor(query: string): (...texts: string[]) => boolean {
     const haystack = searchable(texts.join(' '));
     return words.every((word) => haystack.includes(word));
   };
+}
+
+/** "a", "a and b", "a, b and c". */
+export function formatList(items: readonly string[]): string {
+  return items.length < 2 ? items.join('') : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
 }

@@ -9,7 +9,7 @@ import { GUTTER, TOUCH_SIZE } from './theme';
 /** The upper-case heading of a section. Children sit at its right. */
 export function Caption({ title, color, children }: { title: string; color?: ColorName; children?: ReactNode }) {
   return (
-    <View style={styles.caption}>
+    <View style={[styles.caption, !children && styles.alone]}>
       <Text role="heading" variant="caption" color={color} style={styles.title}>
         {title}
       </Text>
@@ -28,5 +28,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: GUTTER,
     columnGap: 8,
   },
+  alone: { paddingTop: 12 },
   title: { flexGrow: 1, flexShrink: 1 },
 });

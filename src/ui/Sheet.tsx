@@ -1,9 +1,13 @@
-import type { BottomSheetBackdropProps, BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
+import type {
+  BottomSheetBackdropProps,
+  BottomSheetBackgroundProps,
+  BottomSheetScrollViewMethods,
+} from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect } from 'react';
+import { createContext, useContext, useEffect, useRef } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -24,6 +28,8 @@ interface SheetProps {
   footer?: ReactNode;
   /** For content with vertical gestures of its own. */
   dragByHandleOnly?: boolean;
+  /** Names what the sheet shows. When it changes, the sheet scrolls back to its top. */
+  page?: string;
   children: ReactNode;
 }
 
@@ -72,7 +78,9 @@ export function Sheet({ children, ...parts }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useFrame();
-  const { title, onClose, pinned, footer, dragByHandleOnly } = parts;
+  const { title, onClose, pinned, footer, dragByHandleOnly, page } = parts;
+  const scroller = useRef<BottomSheetScrollViewMethods>(null);
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [page]);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Overlay name={title} onBack={onClose}>
@@ -96,7 +104,7 @@ export function Sheet({ children, ...parts }: SheetProps) {
               handleComponent={TitleBar}
               style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
             >
-              <BottomSheetScrollView keyboardShouldPersistTaps="handled" tabIndex={0}>
+              <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" tabIndex={0}>
                 {children}
                 {footer ? <View style={styles.footer}>{footer}</View> : null}
                 <View style={{ height: insets.bottom + GUTTER }} />

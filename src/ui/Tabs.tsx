@@ -7,7 +7,7 @@ import { Touch } from './Touch';
 interface TabsProps<T extends string> {
   tabs: readonly T[];
   current: T;
-  onChange(tab: T): void;
+  onChange(tab: NoInfer<T>): void;
 }
 
 /** Underlined tabs within a screen. */

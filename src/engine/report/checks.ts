@@ -23,7 +23,7 @@ export interface Checks {
 /** A timing rank under this does not stand out from luck. */
 export const CONVINCING_TIMING_RANK = 95;
 
-const TIMING_PARTS = 200;
+export const TIMING_PARTS = 200;
 
 /** The P/L of one trade bought at the open of candle `from` and kept to the last close. */
 export function holdPnl(market: Market, sizing: Sizing, from = market.start): number {

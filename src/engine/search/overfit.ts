@@ -28,7 +28,7 @@ export interface Overfit {
 }
 
 const MIN_CANDLES = 200;
-const TRAINING_SLICES = 7;
+export const TRAINING_SLICES = 7;
 const ALL_SLICES = (1 << SLICES) - 1;
 
 /** Each slice's P/L by combination. A set of slices is a bit mask. */

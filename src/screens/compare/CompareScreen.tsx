@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { CurveChart } from '../../chart/CurveChart';
 import { originLine } from '../../format/overfit';
 import { formatRange } from '../../format/rule';
+import { formatList } from '../../format/text';
 import { useApp, useMoney } from '../../state/context';
 import { Caption } from '../../ui/Caption';
 import { layout } from '../../ui/Frame';
@@ -58,7 +59,7 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
   const runs = useStore(useApp().history.$all).filter(({ id }) => route.params.runIds.includes(id));
   if (runs.length < MIN_COMPARED) return <RunGone title="Compare" />;
   const parts = ruleParts(runs);
-  const namesOf = (kept: typeof parts) => kept.map(({ label }) => label.toLowerCase()).join(', ');
+  const namesOf = (kept: typeof parts) => formatList(kept.map(({ label }) => label.toLowerCase()));
   const uneven = namesOf(parts.filter((part) => part.isGround && part.differs));
   const same = namesOf(parts.filter((part) => !part.differs));
 

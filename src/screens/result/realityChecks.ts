@@ -19,7 +19,7 @@ export interface RealityCheck {
 }
 
 const HALF_A_CENT = 0.005;
-const NO_VALUE = '–';
+const NO_VALUE = '';
 
 function againstHolding({ metrics, checks, figures, strategy }: Run, money: Money): RealityCheck {
   const amount = metrics.totalPnl - checks.buyHoldPnl;
