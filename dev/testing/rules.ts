@@ -3,6 +3,7 @@ import type { Market } from '../../src/engine/market';
 import type { Condition, Join, Side, Strategy } from '../../src/engine/strategy';
 import type { Timeframe } from '../../src/engine/timeframes';
 
+import { candlesFromRows } from '../../src/engine/candles';
 import { withRow } from '../../src/engine/edit';
 import { createMarket, WARM_UP_CANDLES } from '../../src/engine/market';
 import { DEFAULT_PRESET } from '../../src/engine/presets';
@@ -31,4 +32,14 @@ export function sampleMarket(count: number, timeframe: Timeframe = '1m', now = T
   const to = floorToCandle(now, timeframe);
   const from = to - (count + WARM_UP_CANDLES) * TIMEFRAMES[timeframe].stepMs;
   return createMarket(sampleCandles(timeframe, { from, to }), WARM_UP_CANDLES);
+}
+
+/** Daily candles from 1 January 2024 with no warm-up. Each is one price, or `[open, high, low, close]`. */
+export function dailyMarket(prices: readonly (number | readonly number[])[]): Market {
+  const rows = prices.map((price, day) => [
+    Date.UTC(2024, 0, 1 + day) / 1000,
+    ...(typeof price === 'number' ? [price, price, price, price] : price),
+    1,
+  ]);
+  return createMarket(candlesFromRows(rows), 0);
 }

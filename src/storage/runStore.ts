@@ -71,7 +71,7 @@ export function openRunStore(store: KeyValueStore, publish: (now: Snapshot<RunLi
         }
         return { data: { ...kept, runs: [run, ...kept.runs] }, alongside };
       });
-      await sweep();
+      void sweep();
       return outcome;
     },
 
