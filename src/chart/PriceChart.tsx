@@ -2,6 +2,15 @@ import type { Market } from '../engine/market';
 import type { TradeLog } from '../engine/report/trades';
 import type { Strategy } from '../engine/strategy';
 
+import { View } from 'react-native';
+
+import { GUTTER, makeStyles, RADIUS } from '../ui/theme';
+import { LiveChart } from './LiveChart';
+import { useOwnWidth, useTextRoom } from './render/measures';
+import { useChartData } from './useChartData';
+import { usePriceLayout } from './usePriceLayout';
+import { CARET_OVERHANG } from './viewport/carets';
+
 export interface PriceChartProps {
   market: Market;
   strategy: Strategy;
@@ -15,10 +24,28 @@ export interface PriceChartProps {
 }
 
 /** The height that the chart of a rule takes, so that a screen can keep its place while the candles load. */
-export function usePriceChartHeight(_strategy: Strategy): number {
-  return 380;
+export function usePriceChartHeight(strategy: Strategy): number {
+  return usePriceLayout(strategy).height;
 }
 
-export function PriceChart(_props: PriceChartProps) {
-  return null;
+/** A run's closes, indicators and trades, to pan, zoom and read. It takes its parent's full width. */
+export function PriceChart({ market, strategy, trades, ...more }: PriceChartProps) {
+  const styles = useStyles();
+  const own = useOwnWidth();
+  const width = own.width - useTextRoom().axisWidth - CARET_OVERHANG;
+  const layout = usePriceLayout(strategy);
+  const data = useChartData(market, strategy, trades);
+  return (
+    <View onLayout={own.onLayout} style={{ height: layout.height }}>
+      {data && width > GUTTER ? (
+        <LiveChart data={data} layout={layout} width={width} {...more} />
+      ) : (
+        <View accessible role="progressbar" aria-label="Drawing the chart" style={styles.waiting} />
+      )}
+    </View>
+  );
 }
+
+const useStyles = makeStyles((colors) => ({
+  waiting: { flex: 1, margin: GUTTER, borderRadius: RADIUS.field, backgroundColor: colors.grid },
+}));

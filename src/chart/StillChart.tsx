@@ -15,6 +15,7 @@ import { Key } from './render/Key';
 import { useOwnWidth, useTextRoom } from './render/measures';
 import { SheetView } from './render/SheetView';
 import { useChartData } from './useChartData';
+import { CARET_OVERHANG } from './viewport/carets';
 import { viewOfTrade } from './viewport/framing';
 import { indicatorEntries, STOP_ENTRY } from './viewport/legend';
 import { sceneOf } from './viewport/scene';
@@ -46,7 +47,7 @@ export function StillChart({ market, strategy, trade, summary }: StillChartProps
   const styles = useStyles();
   const own = useOwnWidth();
   const { axisWidth, textScale } = useTextRoom();
-  const width = own.width - axisWidth;
+  const width = own.width - axisWidth - CARET_OVERHANG;
   const data = useChartData(market, strategy, trade?.log, trade?.index);
   const scene = useMemo(() => {
     if (!data || width <= 0) return undefined;

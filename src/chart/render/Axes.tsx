@@ -23,23 +23,33 @@ export function ValueAxis({ ticks }: { ticks: readonly Tick[] }) {
   ));
 }
 
+type LabelStyle = ComponentProps<typeof Animated.View>['style'];
+
 interface TimeLabelsProps {
   ticks: readonly Tick[];
-  /** Labels that would be cut off at 0 or at this width are left out. */
+  /** The part of the axis that is in view. */
+  left?: number;
   width: number;
-  labelStyle?: ComponentProps<typeof Animated.View>['style'];
+  style?: LabelStyle;
+  /** For a label that the view's edge cuts through. */
+  cutStyle?: LabelStyle;
 }
 
-export function TimeLabels({ ticks, width, labelStyle }: TimeLabelsProps) {
+export function TimeLabels({ ticks, left = 0, width, style, cutStyle = styles.hidden }: TimeLabelsProps) {
   const half = (TIME_LABEL_WIDTH * useTextRoom().textScale) / 2;
-  const whole = ticks.filter(({ at, label }) => Math.min(at, width - at) >= (half * label.length) / 9);
-  return whole.map(({ at, label }, index) => (
-    <Animated.View key={index} style={[styles.time, { left: at - half, width: 2 * half }, labelStyle]}>
-      <Text variant="axis" figures align="center" numberOfLines={1}>
-        {label}
-      </Text>
-    </Animated.View>
-  ));
+  return ticks.map(({ at, label }, index) => {
+    const isCut = [left, left + width].some((edge) => Math.abs(at - edge) < (half * (label.length + 0.5)) / 9);
+    return (
+      <Animated.View
+        key={`${index} ${isCut}`}
+        style={[styles.time, { left: at - half, width: 2 * half }, style, isCut && cutStyle]}
+      >
+        <Text variant="axis" figures align="center" numberOfLines={1}>
+          {label}
+        </Text>
+      </Animated.View>
+    );
+  });
 }
 
 /** The row under the last pane, which names the time zone in its corner. */
@@ -57,5 +67,6 @@ export function TimeAxis({ children }: { children?: ReactNode }) {
 
 const styles = StyleSheet.create({
   value: { position: 'absolute', right: 0, paddingLeft: AXIS_INSET, justifyContent: 'center' },
+  hidden: { opacity: 0 },
   time: { position: 'absolute', top: 0, bottom: 0, justifyContent: 'center' },
 });

@@ -18,6 +18,9 @@ export interface Caret {
   lastCandle: number;
 }
 
+/** How far a caret on the last candle reaches past the plot. */
+export const CARET_OVERHANG = 6;
+
 const CARET_HEIGHT = 10;
 const CELL_POINTS = 18;
 const TAP_RADIUS = 22;

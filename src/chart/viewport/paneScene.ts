@@ -5,6 +5,7 @@ import type { Buckets } from './thin';
 import type { Extent, ValueScale } from './valueScale';
 import type { Viewport } from './viewport';
 
+import { CARET_OVERHANG } from './carets';
 import { bandPath, barsPath, dotsPath, horizontalsPath, verticalsPath } from './paths';
 import { extentsBetween, thin } from './thin';
 import { extentOfValues, fitScale, joinExtents, valueTicks } from './valueScale';
@@ -80,5 +81,9 @@ export function oscillatorScene(data: ChartData, pane: Pane, { view, strip, heig
   const { shapes, strokes } = indicatorMarks(data, pane, strip, scale);
   const levels: Shape = { layer: 'level', ink: 'muted', path: horizontalsPath(pane.levels.map(scale.y), strip.width) };
   const under = [...backdrop(strip, [], height), levels, ...shapes];
-  return { scale, ticks, sheet: { width: strip.width, height, xs: strip.buckets.xs, under, strokes, over: [] } };
+  return {
+    scale,
+    ticks,
+    sheet: { width: strip.width + CARET_OVERHANG, height, xs: strip.buckets.xs, under, strokes, over: [] },
+  };
 }

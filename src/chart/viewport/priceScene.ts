@@ -5,13 +5,13 @@ import type { Shape } from './sheet';
 import type { StopStep } from './stops';
 import type { ValueScale } from './valueScale';
 
-import { caretsOf, caretsPath } from './carets';
+import { CARET_OVERHANG, caretsOf, caretsPath } from './carets';
 import { backdrop, extentInView, indicatorMarks } from './paneScene';
 import { barsPath, columnPath, dotsPath } from './paths';
 import { tradesHeld } from './placedTrades';
 import { stopsPath, stopSteps } from './stops';
 import { thin } from './thin';
-import { fitScale, joinExtents, LOG_FROM_RATIO, valueTicks } from './valueScale';
+import { fitScale, joinExtents, valueTicks, wantsLog } from './valueScale';
 import { candlesIn, clamp, xOfCandle } from './viewport';
 
 /** Leaves room for a caret on the highest and the lowest price. */
@@ -29,7 +29,7 @@ function priceScale(data: ChartData, frame: PaneFrame, stops: readonly StopStep[
   // Orders fill at opens, so those must fit too.
   const prices = inView(showsRanges(frame) ? [low, high] : [open, close]);
   const all = joinExtents([prices, inView(data.panes[0].lines.map(({ label }) => data.series[label]))]);
-  const isLog = prices.low > 0 && (choice ?? prices.high > LOG_FROM_RATIO * prices.low);
+  const isLog = wantsLog(prices, choice);
   // A distant stop is left off the chart, where it would press the price flat.
   const reach = all.low - (all.high - all.low);
   const near = stops.filter(({ from, to, price }) => to > view.from && from < view.from + view.span && price >= reach);
@@ -81,5 +81,6 @@ export function priceScene(
     { layer: 'sells', ink: 'sell', path: caretsPath(sells) },
   ];
   const strokes = overlays.strokes.concat({ ink: 'strong', thickness: buckets.size > 2 ? 1.2 : 1.5, ys: ysOf(close) });
-  return { scale, ticks, carets: [...buys, ...sells], sheet: { width, height, xs, under, strokes, over } };
+  const sheet = { width: width + CARET_OVERHANG, height, xs, under, strokes, over };
+  return { sheet, scale, ticks, carets: [...buys, ...sells] };
 }

@@ -21,7 +21,7 @@ export interface SceneOptions {
   /** Left out, the price axis chooses for itself. */
   isLog?: boolean;
   chosenTrade?: number;
-  /** A line is drawn after the candle that opened at this time. */
+  /** A line is drawn between the candles that meet at this time. */
   dividerTime?: number;
 }
 
@@ -38,7 +38,7 @@ export function sceneOf(data: ChartData, view: Viewport, options: SceneOptions):
   const { time } = data.market.candles;
   const stretch = stripAround(view, options.screens, data.period);
   const width = (options.width * stretch.span) / view.span;
-  const dividers = dividerTime === undefined ? [] : [firstAtOrAfter(time, dividerTime + 1) - 0.5];
+  const dividers = dividerTime === undefined ? [] : [firstAtOrAfter(time, dividerTime) - 0.5];
   const strip: Strip = {
     ...stretch,
     width,

@@ -19,7 +19,7 @@ export interface ValueScale extends Extent {
 }
 
 /** Prices that span more than this factor read better on a logarithmic axis. */
-export const LOG_FROM_RATIO = 5;
+const LOG_FROM_RATIO = 5;
 
 const POINTS_A_TICK = 46;
 const LABEL_HEIGHT = 14;
@@ -30,6 +30,11 @@ export function joinExtents(extents: readonly Extent[]): Extent {
 
 export function extentOfValues(values: readonly number[]): Extent {
   return { low: Math.min(...values), high: Math.max(...values) };
+}
+
+/** Whether prices get a logarithmic axis: as the user chose, or else by how far apart they lie. */
+export function wantsLog({ low, high }: Extent, choice?: boolean): boolean {
+  return low > 0 && (choice ?? high > LOG_FROM_RATIO * low);
 }
 
 /** Fits an extent into `height`, leaving `margin` points free above and below. A flat one lies in the middle. */

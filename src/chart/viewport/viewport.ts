@@ -12,6 +12,9 @@ export const FEWEST_CANDLES = 24;
 /** A strip is redrawn during a pinch once it is stretched or squeezed by this factor. */
 const MOST_STRETCH = 1.4;
 
+/** A released drag glides for this long, if its speed in screens a second is over the least. */
+const GLIDE = { durationMs: 900, leastSpeed: 0.3, mostSpeed: 8 };
+
 export function clamp(value: number, lowest: number, highest: number): number {
   'worklet';
   return Math.max(lowest, Math.min(highest, value));
@@ -22,6 +25,27 @@ export function viewAround(place: number, span: number, period: Viewport, share 
   'worklet';
   const allowed = Math.min(period.span, Math.max(FEWEST_CANDLES, span));
   return { from: clamp(place - share * allowed, period.from, period.from + period.span - allowed), span: allowed };
+}
+
+/** Follows a finger that has moved to the right by `screens` of the width. */
+export function panBy(view: Viewport, screens: number, period: Viewport): Viewport {
+  'worklet';
+  return viewAround(view.from - screens * view.span, view.span, period, 0);
+}
+
+/** Magnifies by `factor`, keeping in place what lies at `share` of the width. */
+export function zoomBy(view: Viewport, factor: number, period: Viewport, share = 0.5): Viewport {
+  'worklet';
+  return factor > 0 ? viewAround(view.from + share * view.span, view.span / factor, period, share) : view;
+}
+
+/** Where a drag released at `speed` screens a second comes to rest. A cubic ease-out then starts at that speed. */
+export function glideFrom(view: Viewport, speed: number, period: Viewport): { from: number; durationMs: number } {
+  'worklet';
+  if (!(Math.abs(speed) >= GLIDE.leastSpeed)) return { from: view.from, durationMs: 0 };
+  const screens = (clamp(speed, -GLIDE.mostSpeed, GLIDE.mostSpeed) * GLIDE.durationMs) / 3000;
+  const { from } = panBy(view, screens, period);
+  return { from, durationMs: GLIDE.durationMs * Math.abs((from - view.from) / (screens * view.span)) };
 }
 
 /** The middle of a candle, in points from the left edge. */
