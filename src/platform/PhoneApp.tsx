@@ -1,7 +1,9 @@
 import type { Services } from '../services';
+import type { Settings } from '../storage/preferences';
 
 import { createAsyncStorage } from '@react-native-async-storage/async-storage';
 import { useState } from 'react';
+import { Appearance } from 'react-native';
 
 import { App } from '../App';
 import { createBitstampSource } from '../prices/bitstamp';
@@ -22,13 +24,18 @@ function connectToPhone() {
   return { services, WorkerHost };
 }
 
+/** Dialogs, pickers, the keyboard and the share sheet are the system's, and take their colours from this. */
+function setNativeAppearance(appearance: Settings['appearance']) {
+  Appearance.setColorScheme(appearance === 'system' ? 'auto' : appearance);
+}
+
 /** The phone's root component: the app on the real services. */
 export function PhoneApp() {
   const [{ services, WorkerHost }] = useState(connectToPhone);
   return (
     <>
       <WorkerHost />
-      <App services={services} />
+      <App services={services} onAppearance={setNativeAppearance} />
     </>
   );
 }
