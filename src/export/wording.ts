@@ -1,0 +1,85 @@
+// What every export says about its run. Notes and tags are private, so nothing here reads them.
+import type { Money } from '../format/money';
+import type { Run } from '../storage/run';
+
+import { formatDateSpan } from '../format/dates';
+import { USD } from '../format/money';
+import { formatNumber, formatPercent } from '../format/numbers';
+import { originWarning } from '../format/overfit';
+import { formatChain, formatSizing } from '../format/rule';
+import { tidyLine } from '../format/text';
+import { RESULT_DISCLAIMER } from '../learn/disclaimer';
+
+export const OVERFIT_TITLE = 'Optimized, so it may be overfit';
+
+const SLUG_LENGTH = 40;
+
+const FILE_ENDINGS = {
+  trades: 'trades.csv',
+  chart: 'chart.html',
+  python: 'indicators.py',
+  candles: 'candles.csv',
+  card: 'result.png',
+};
+
+/** The run's name as one line, without the control and direction marks that could end a comment or disguise code. */
+export function titleOf(run: Run): string {
+  return tidyLine(run.name.replace(/[^ -~\u00a0-\u2029\u202f-\u2065\u206a-\uffff]/g, ' '));
+}
+
+/**
+ * ASCII letters, digits and underscores only: iOS Mail names an attachment by its percent-encoded address, and Python
+ * can import a file with such a name.
+ */
+export function fileName(run: Run, kind: keyof typeof FILE_ENDINGS): string {
+  const letters = run.name
+    .normalize('NFKD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+  const slug = letters.replace(/[^a-z0-9]+/g, '_').slice(0, SLUG_LENGTH);
+  const lastDay = run.dataEnd.slice(0, 10).replace(/-/g, '');
+  return `hindcast_${slug}_${lastDay}_${FILE_ENDINGS[kind]}`.replace(/_+/g, '_');
+}
+
+/** "BTC/USD · 4h · 2 Jan 2025 – 1 Jan 2027". */
+export function scopeOf({ strategy, dataStart, dataEnd }: Run): string {
+  return `BTC/USD · ${strategy.timeframe} · ${formatDateSpan(Date.parse(dataStart), Date.parse(dataEnd))}`;
+}
+
+export function pnlCaption({ strategy }: Run): string {
+  return `Total P/L on ${formatSizing(strategy)} a trade`;
+}
+
+/** The figures that stand beside the P/L. */
+export function statsOf({ metrics }: Run): { label: string; value: string }[] {
+  return [
+    { label: 'Score', value: formatNumber(metrics.score, 1) },
+    { label: 'Win rate', value: metrics.trades > 0 ? formatPercent(metrics.winRate) : '–' },
+    { label: 'Trades', value: formatNumber(metrics.trades) },
+    { label: 'Max drawdown', value: formatPercent(metrics.maxDrawdownPct, 1) },
+  ];
+}
+
+/** The overfit warning as one paragraph, or null for a rule that did not come from a search. */
+export function warningOf({ origin }: Run, money = USD): string | null {
+  return origin && `${OVERFIT_TITLE}. ${originWarning(origin, money)}`;
+}
+
+/** The result as plain text, for a mail or the share sheet. */
+export function summaryOf(run: Run, money: Money): { subject: string; body: string } {
+  const paragraphs = [
+    [titleOf(run), `Hindcast backtest · ${scopeOf(run)}`],
+    [
+      `${pnlCaption(run)}: ${money.pnl(run.metrics.totalPnl)}`,
+      `Buy and hold: ${money.pnl(run.checks.buyHoldPnl)}`,
+      statsOf(run)
+        .map(({ label, value }) => `${label} ${value}`)
+        .join(' · '),
+    ],
+    [`Buy when: ${formatChain(run.strategy.buy)}`, `Sell when: ${formatChain(run.strategy.sell)}`],
+  ].map((lines) => lines.join('\n'));
+  return {
+    subject: `Hindcast backtest: ${titleOf(run)}`,
+    body: [...paragraphs, warningOf(run, money), RESULT_DISCLAIMER].filter(Boolean).join('\n\n'),
+  };
+}
