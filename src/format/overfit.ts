@@ -8,6 +8,9 @@ import { formatCount, formatPercent } from './numbers';
 const ENOUGH_RESULTS = 10;
 const LIKELY_FROM_PCT = 50;
 
+/** Where the overfit chance often lands on random prices. */
+export const RANDOM_CHANCE_PCT = { from: 10, to: 85 };
+
 /** Whether a search's overfit figures rest on enough to be quoted. */
 export function canJudge(overfit: Overfit | null): overfit is Overfit {
   return overfit !== null && overfit.distinctResults >= ENOUGH_RESULTS && overfit.heldOutTrades >= ENOUGH_TRADES;
@@ -26,7 +29,7 @@ export function overfitVerdict(overfit: Overfit | null): { title: string; messag
     ? { title: 'This search is likely overfit', message: `${finding} Expect less than it shows.` }
     : {
         title: 'This search may still be overfit',
-        message: `${finding} Random prices often give anything from 10% to 85%, and a steady ranking is not a profit.`,
+        message: `${finding} Random prices often give anything from ${RANDOM_CHANCE_PCT.from}% to ${RANDOM_CHANCE_PCT.to}%, and a steady ranking is not a profit.`,
       };
 }
 

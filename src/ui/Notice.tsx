@@ -15,11 +15,13 @@ export interface NoticeProps {
   actions?: readonly { label: string; run(): void }[];
   /** Sits in the top right corner, such as an ⓘ or a close button. */
   corner?: ReactNode;
+  /** At full width, between the words and the actions. */
+  children?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
 /** A tinted card with a coloured edge: advice, a banner or a failure. */
-export function Notice({ tone, title, message, actions = [], corner, style }: NoticeProps) {
+export function Notice({ tone, title, message, actions = [], corner, children, style }: NoticeProps) {
   const styles = useStyles();
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, styles[tone], style]}>
@@ -30,6 +32,7 @@ export function Notice({ tone, title, message, actions = [], corner, style }: No
         </View>
         {corner}
       </View>
+      {children}
       {actions.length > 0 && (
         <View style={styles.actions}>
           {actions.map(({ label, run }) => (

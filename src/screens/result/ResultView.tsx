@@ -7,9 +7,11 @@ import { ScrollView, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { PriceChart, usePriceChartHeight } from '../../chart/PriceChart';
+import { rangeOf } from '../../storage/run';
 import { layout } from '../../ui/Frame';
 import { Notice } from '../../ui/Notice';
 import { Panes } from '../../ui/Panes';
+import { DataBanner } from '../shared/Banner';
 import { useNavigator } from '../shared/routes';
 import { useDetail } from '../shared/useRunData';
 import { WithCandles } from '../shared/WithCandles';
@@ -21,8 +23,8 @@ import { RealitySection } from './RealitySection';
 import { RerunSection } from './RerunSection';
 import { ResultActions } from './ResultActions';
 import { RuleSection } from './RuleSection';
-import { DataBanner, UnsavedNotice } from './RunNotices';
 import { TradesList } from './TradesList';
+import { UnsavedNotice } from './UnsavedNotice';
 
 /** About how far the page scrolls before the total P/L is out of sight. */
 const TOTAL_BOTTOM = 80;
@@ -62,7 +64,7 @@ export const ResultView = memo(function ResultView({
 
   const charts = (
     <>
-      <DataBanner run={run} />
+      <DataBanner pricesFrom={run.pricesFrom} asOf={rangeOf(run).to} />
       <UnsavedNotice runId={run.id} />
       <Headline run={run} />
       <Divider bold />

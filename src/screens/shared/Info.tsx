@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { TermId } from '../../learn/glossary/entry';
 import type { Topic } from '../../learn/topics';
 import type { StatProps } from '../../ui/Stat';
 
@@ -13,10 +14,10 @@ import { RADIUS, TOUCH_SIZE } from '../../ui/theme';
 import { Touch } from '../../ui/Touch';
 import { TopicSheet } from '../learn/TopicSheet';
 
-const ExplainContext = createContext<(topic: Topic) => void>(() => undefined);
+const ExplainContext = createContext<(topic: TermId) => void>(() => undefined);
 
 export function InfoProvider({ children }: { children: ReactNode }) {
-  const [topic, setTopic] = useState<Topic>();
+  const [topic, setTopic] = useState<TermId>();
   return (
     <ExplainContext value={setTopic}>
       {children}
