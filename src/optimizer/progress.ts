@@ -40,7 +40,3 @@ export function createTally(total: number) {
     forgetPace: () => void (pace = null),
   };
 }
-
-export function formatTimeLeft(seconds: number): string {
-  return `about ${seconds < 90 ? `${Math.max(1, seconds)} s` : `${Math.round(seconds / 60)} min`} left`;
-}

@@ -6,8 +6,8 @@ import type { SearchWorkers } from './workers';
 import { paceSteps } from '../engine/steps';
 import { testerFor } from './job';
 
-/** Up to this many candles × combinations, the JavaScript thread is done before a WebView would have started. */
-const SMALL_SEARCH = 1_500_000;
+/** Within these, the JavaScript thread is done before a WebView would have started, and no trial holds up the screen. */
+const SMALL_SEARCH = { candles: 20_000, candlesInAll: 1_500_000 };
 
 /** Workers that say nothing for this many ticks of a second are given up. */
 export const PATIENCE_TICKS = 10;
@@ -78,7 +78,8 @@ export async function runSearch(
     for (const trial of fresh) trials.set(trial.index, trial);
     if (fresh.length > 0) onTrials?.(fresh);
   };
-  if (order.length * job.end > SMALL_SEARCH && !signal.aborted) {
+  const isSmall = job.end <= SMALL_SEARCH.candles && order.length * job.end <= SMALL_SEARCH.candlesInAll;
+  if (!isSmall && !signal.aborted) {
     await testOnWorkers(workers, job, order, collect, signal).catch(() => onWorkersLost?.());
   }
   const untested = order.filter((index) => !trials.has(index));
