@@ -34,11 +34,11 @@ test('any other run carries the disclaimer, and neither its note nor its tags', 
 
 test('a name adds no element to the page and no code to the Python', async () => {
   const [, , page, python] = await textsOf({});
-  const [, , awkwardPage, awkwardPython] = await textsOf({ name: `${AWKWARD_NAME}\r\nimport os\u202e\0` });
+  const [, , awkwardPage, awkwardPython] = await textsOf({ name: `${AWKWARD_NAME}\r\nimport os 📈\ud83d\u202e\0` });
   const code = (script) => script.split(/[\r\n]/).filter((line) => !line.startsWith('#'));
   expect(awkwardPage.match(/<\/?\w+/g)).toEqual(page.match(/<\/?\w+/g));
   expect(code(awkwardPython)).toEqual(code(python));
-  expect(awkwardPython).toContain(`\n\n# Run: ${AWKWARD_NAME} import os\n`);
+  expect(awkwardPython).toContain(`\n\n# Run: ${AWKWARD_NAME} import os 📈\n`);
 });
 
 test.each([

@@ -14,6 +14,9 @@ export const OVERFIT_TITLE = 'Optimized, so it may be overfit';
 
 const SLUG_LENGTH = 40;
 
+/** Control and direction marks, which could end a comment or disguise code, and halves of an emoji, which UTF-8 lacks. */
+const UNPRINTABLE = /[^ -~\u00a0-\u2029\u202f-\u2065\u206a-\ud7ff\ue000-\u{10ffff}]/gu;
+
 const FILE_ENDINGS = {
   trades: 'trades.csv',
   chart: 'chart.html',
@@ -22,9 +25,9 @@ const FILE_ENDINGS = {
   card: 'result.png',
 };
 
-/** The run's name as one line, without the control and direction marks that could end a comment or disguise code. */
+/** The run's name as one line that is safe in any file. */
 export function titleOf(run: Run): string {
-  return tidyLine(run.name.replace(/[^ -~\u00a0-\u2029\u202f-\u2065\u206a-\uffff]/g, ' '));
+  return tidyLine(run.name.replace(UNPRINTABLE, ' '));
 }
 
 /**

@@ -1,7 +1,6 @@
 import type { Exporter, Message } from '../export/exporter';
 
 import { appendFile, CachesDirectoryPath, mkdir, readdir, unlink } from '@dr.pogodin/react-native-fs';
-import { fromByteArray } from 'base64-js';
 import { Platform } from 'react-native';
 import Share, { Social } from 'react-native-share';
 import { captureRef } from 'react-native-view-shot';
@@ -10,7 +9,7 @@ import { CancelledError } from '../engine/steps';
 import { WriteError } from '../export/exporter';
 
 /** Hermes has it, but React Native's types leave it out. */
-declare const TextEncoder: new () => { encode(text: string): Uint8Array };
+declare function btoa(bytes: string): string;
 
 /** The app that is handed a file may read it much later, and never says when. So the newest exports stay. */
 const EXPORTS_KEPT = 3;
@@ -18,6 +17,9 @@ const EXPORTS_KEPT = 3;
 const GMAIL = 'com.google.android.gm';
 /** The code with which it refuses to compose on an iPhone that has no mail account. */
 const NO_ACCOUNT = 'com.rnshare';
+
+/** As UTF-8, in native calls. Given text, react-native-fs does this in JavaScript, at ten times the cost of making it. */
+const toBase64 = (text: string) => btoa(unescape(encodeURI(text)));
 
 const urlOf = (path: string) => `file://${path}`;
 
@@ -70,8 +72,7 @@ export function createPhoneExporter(): Exporter {
         const pieces = files.flatMap((file) => file.pieces.map((text) => ({ path: `${folder}/${file.name}`, text })));
         for (const [done, { path, text }] of pieces.entries()) {
           if (signal?.aborted) throw new CancelledError();
-          // Given text, react-native-fs makes the UTF-8 in JavaScript, which takes longer than all the rest of an export.
-          await appendFile(path, fromByteArray(new TextEncoder().encode(text)), 'base64');
+          await appendFile(path, toBase64(text), 'base64');
           onProgress?.((done + 1) / pieces.length);
         }
         return files.map(({ name }) => `${folder}/${name}`);
