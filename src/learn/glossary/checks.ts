@@ -2,9 +2,7 @@ import type { Wording } from './entry';
 
 import { DEEP_DRAWDOWN_PCT, ENOUGH_TRADES, FEE_CAUTION_PCT, LOW_WIN_RATE_PCT } from '../../engine/advice';
 import { CONDITIONS } from '../../engine/conditions';
-import { CONVINCING_TIMING_RANK } from '../../engine/report/checks';
-
-const TIMING_PARTS = 200;
+import { CONVINCING_TIMING_RANK, TIMING_PARTS } from '../../engine/report/checks';
 
 const LOSS_LIMITERS = Object.values(CONDITIONS).flatMap(({ label, limitsLoss }) => (limitsLoss ? label : []));
 

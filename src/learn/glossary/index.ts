@@ -51,7 +51,9 @@ function conditionEntry(id: ConditionType, wording: ConditionWording): Entry {
 }
 
 function indicatorEntry(id: IndicatorId, wording: Omit<Wording, 'title'>): Entry {
-  return { ...wording, id, category: sideOf(conditionsUsing(id)[0]), title: INDICATOR_NAMES[id], article: id };
+  const conditions = conditionsUsing(id);
+  const related = [...conditions, ...wording.related];
+  return { ...wording, id, category: sideOf(conditions[0]), title: INDICATOR_NAMES[id], article: id, related };
 }
 
 const basicEntry = (id: TermId, wording: Wording): Entry => ({ ...wording, id, category: 'basic' });

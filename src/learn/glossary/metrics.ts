@@ -1,6 +1,6 @@
 import type { Wording } from './entry';
 
-const NO_LOSS_PROFIT_FACTOR = 10;
+import { NO_LOSS_PROFIT_FACTOR } from '../../engine/metrics';
 
 const FIVE_TRADES = 'Five trades make +$120, −$40, −$30, +$60 and −$50.';
 
@@ -10,7 +10,7 @@ export const METRIC_TERMS = {
     summary: 'The profit or loss of all trades together, before fees.',
     body: 'A trade’s P/L is its exit price less its entry price, times the quantity. A trade that is still open counts at the last close. Read the total against the trade size and the length of the period.',
     example: `${FIVE_TRADES} The total is +$60.`,
-    related: ['buyHoldPnl', 'cumulativePnl', 'fees', 'openTrade'],
+    related: ['buyHoldPnl', 'cumulativePnl', 'fees', 'openTrade', 'lostMoney'],
     aliases: ['P/L', 'PnL', 'profit', 'loss', 'profit and loss', 'return'],
   },
   score: {
@@ -51,7 +51,7 @@ export const METRIC_TERMS = {
     body: 'At every close, the fall of the P/L from its peak is divided by the capital plus that peak. Capital is the most that the rule has had in trades at once so far, at cost. This is the largest such share, up to 100%. The future can hold a deeper one.',
     example: 'With $1,000 in a trade, the P/L climbs to +$250 and sinks to +$50. That is $200 of $1,250, or 16%.',
     related: ['maxDrawdown', 'deepDrawdown', 'score'],
-    aliases: ['MDD', 'DD', 'max DD', 'maximum drawdown', 'capital', 'risk'],
+    aliases: ['MDD', 'max DD', 'maximum drawdown', 'capital', 'risk'],
   },
   maxDrawdown: {
     title: 'Drawdown',

@@ -79,7 +79,7 @@ export const STOP_TERMS = {
     related: ['atrStop', 'takeProfit', 'volatility'],
   },
   barsHeld: {
-    body: 'It sells when time is up, at a gain or a loss. The candle that the trade was bought on counts as the first. A trade’s own “bars held” is counted the same way.',
+    body: 'A bar is a candle, and the one that a trade was bought on counts as its first. As a sell condition, it sells when time is up, at a gain or a loss.',
     example: 'On 1-hour candles with a count of 24, a trade bought at 09:00 is sold at 09:00 the next day.',
     params: { count: 'How many closes the trade is held for.' },
     related: ['timeframe', 'timeInMarketPct', 'stopLoss'],

@@ -19,7 +19,7 @@ export const TRADING_TERMS = {
     body: 'Conditions are judged only when a candle closes. Not every signal becomes a trade: a buy needs room for another position, and a sell needs a position to sell.',
     example:
       'A buy signal comes on Monday and again on Tuesday. With room for one position and Monday’s still open, Tuesday’s is ignored.',
-    related: ['fill', 'crossAndState', 'joins', 'positionsHeld'],
+    related: ['backtest', 'fill', 'crossAndState', 'positionsHeld'],
     aliases: ['condition'],
     article: 'fills',
   },

@@ -1,11 +1,13 @@
 import type { Wording } from './entry';
 
 import { MAX_COMBINATIONS } from '../../engine/search/grid';
+import { TRAINING_SLICES } from '../../engine/search/overfit';
 import { SLICES } from '../../engine/search/trial';
 import { formatNumber } from '../../format/numbers';
+import { RANDOM_CHANCE_PCT } from '../../format/overfit';
 
 /** The share of a period on which the held-out test picks its winner, and the share that it keeps back. */
-export const PICKED_ON_PCT = (100 * 7) / SLICES;
+export const PICKED_ON_PCT = (100 * TRAINING_SLICES) / SLICES;
 export const HELD_OUT_PCT = 100 - PICKED_ON_PCT;
 
 export const TUNING_TERMS = {
@@ -54,11 +56,11 @@ export const TUNING_METRICS = {
   overfitChance: {
     title: 'Overfit figure',
     summary: 'How often a search’s winner fell behind on other prices.',
-    body: `The period is cut into ${SLICES} slices. For every way of taking half of them, the most profitable setting there is checked on the other half. This is the share of splits in which it fell to the bottom half. It is rough, and describes the search, not its top row. A low figure is no all-clear: random prices often give anything from 10% to 85%, and a steady winner can still lose money.`,
+    body: `The period is cut into ${SLICES} slices. For every way of taking half of them, the most profitable setting there is checked on the other half. This is the share of splits in which it fell to the bottom half. It is rough, and describes the search, not its top row. A low figure is no all-clear: random prices often give anything from ${RANDOM_CHANCE_PCT.from}% to ${RANDOM_CHANCE_PCT.to}%, and a steady winner can still lose money.`,
     example:
       'The winner falls to the bottom half in 126 of the 252 splits. That is 50%: no better than picking a setting blind.',
     related: ['overfit', 'heldOut', 'optimization'],
-    aliases: ['PBO', 'overfit chance', 'splits'],
+    aliases: ['PBO', 'overfit chance', 'chance of overfitting', 'splits'],
     article: 'overfitting',
   },
   heldOut: {
@@ -78,7 +80,7 @@ export const TUNING_METRICS = {
     example:
       '20/50 makes $300 and its neighbours make $250 to $320: a patch. 35/80 makes $450 and its neighbours lose: a spike.',
     related: ['optimization', 'overfit', 'overfitChance'],
-    aliases: ['neighbours', 'neighbors', 'plateau', 'robustness'],
+    aliases: ['P/L by setting', 'neighbours', 'neighbors', 'plateau', 'robustness'],
     article: 'overfitting',
   },
 } satisfies Record<string, Wording>;
