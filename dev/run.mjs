@@ -11,5 +11,13 @@ const outfile = `${folder}${process.pid}.mjs`;
 
 mkdirSync(folder, { recursive: true });
 process.on('exit', () => rmSync(outfile, { force: true }));
-buildSync({ entryPoints: [script], outfile, bundle: true, packages: 'external', platform: 'node', format: 'esm' });
+buildSync({
+  entryPoints: [script],
+  outfile,
+  bundle: true,
+  minifySyntax: true,
+  packages: 'external',
+  platform: 'node',
+  format: 'esm',
+});
 await import(pathToFileURL(outfile));

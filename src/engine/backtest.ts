@@ -12,7 +12,7 @@ import type { Rule } from './strategy';
 import { adviceFor } from './advice';
 import { rowWatch, testsOf } from './chain';
 import { linesOf } from './conditions';
-import { simulate } from './fills';
+import { simulateSteps } from './fills';
 import { holdingsOf } from './holdings';
 import { metricsOf } from './metrics';
 import { lineValues } from './plots';
@@ -60,11 +60,11 @@ export function* backtestSteps(market: Market, rule: Rule, optimized = false): S
     rowWatch(market, row);
     yield (0.4 * (done + 1)) / tests.length;
   }
-  const fills = simulate(market, rule);
+  const fills = yield* simulateSteps(market, rule);
   yield 0.45;
   const holdings = holdingsOf(market, fills, rule);
   yield;
-  const metrics = metricsOf(market, fills, holdings, rule);
+  const metrics = metricsOf(market, fills, holdings);
   yield 0.5;
   const trades = yield* logTrades(market, rule, fills);
   yield 0.7;

@@ -13,42 +13,46 @@ export interface Drawdown {
 export function drawdownOf(market: Market, holdings: Holdings): Drawdown {
   const { close } = market.candles;
   const { lowest, highest } = boundsOf(close);
-  const { from, capital: rises } = holdings;
+  const { from, quantity: quantities, offset: offsets, capital: rises } = holdings;
+  const worst = { fall: 0, ratio: 0 };
+  /** Notes a fall from the peak, and gives the largest that would set no record of either kind. */
+  const record = (fall: number, stake: number) => {
+    if (fall > worst.fall) worst.fall = fall;
+    if (fall > worst.ratio * stake) worst.ratio = fall / stake;
+    return Math.min(worst.fall, worst.ratio * stake);
+  };
   let capital = 0;
   let peak = 0;
-  let worstFall = 0;
-  let worstRatio = 0;
-  /** P/L between this and the peak sets no record, so blocks that stay there need no closer look. */
+  /** P/L between this and the peak sets no new record, so blocks that stay there need no closer look. */
   let floor = 0;
-  for (let stretch = 0, rise = 0; stretch < from.length; stretch++) {
-    if (rise < rises.length && rises[rise].stretch === stretch) capital = rises[rise++].cost;
-    const quantity = holdings.quantity[stretch];
-    const offset = holdings.offset[stretch];
+  for (let stretch = 0, rise = 0, count = from.length; stretch < count; stretch++) {
+    if (rise < rises.length && rises[rise].stretch === stretch) {
+      floor = peak - record(peak - floor, capital + peak);
+      capital = rises[rise++].cost;
+    }
+    const quantity = quantities[stretch];
+    const offset = offsets[stretch];
     let i = from[stretch];
-    const end = quantity === 0 ? i + 1 : stretch + 1 < from.length ? from[stretch + 1] : market.end;
+    const end = quantity === 0 ? i + 1 : stretch + 1 < count ? from[stretch + 1] : close.length;
     while (i < end) {
       const to = Math.min(end, blockEnd(i));
       const low = quantity * lowest[i >> BLOCK_SHIFT] + offset;
       const high = quantity * highest[i >> BLOCK_SHIFT] + offset;
-      if (high <= peak && low >= floor) {
-        i = to;
-      } else if (to - i === BLOCK_SIZE && high > peak && high - low <= peak - floor) {
-        floor += high - peak;
-        peak = high;
+      if (high <= peak && (low >= floor || to - i === BLOCK_SIZE)) {
+        if (low < floor) floor = low;
         i = to;
       }
       for (; i < to; i++) {
         const pnl = quantity * close[i] + offset;
-        if (pnl > peak) {
-          floor += pnl - peak;
+        if (pnl < floor) {
+          floor = pnl;
+        } else if (pnl > peak) {
+          floor = pnl - record(peak - floor, capital + peak);
           peak = pnl;
-        } else if (pnl < floor) {
-          worstFall = Math.max(worstFall, peak - pnl);
-          worstRatio = Math.max(worstRatio, (peak - pnl) / (capital + peak));
-          floor = peak - Math.min(worstFall, worstRatio * (capital + peak));
         }
       }
     }
   }
-  return { maxDrawdown: worstFall, maxDrawdownPct: Math.min(100, 100 * worstRatio) };
+  record(peak - floor, capital + peak);
+  return { maxDrawdown: worst.fall, maxDrawdownPct: Math.min(100, 100 * worst.ratio) };
 }

@@ -1,10 +1,12 @@
 import type { Watch } from './exits/watch';
 import type { Market } from './market';
 import type { Signal } from './signal';
+import type { Steps } from './steps';
 import type { Rule } from './strategy';
 
 import { buySignal, positionCap, sellWatch } from './chain';
 import { nextSet } from './signal';
+import { finishSteps } from './steps';
 
 /**
  * The candles at whose open each trade was bought and sold, in entry order. A trade that is still open has the market's
@@ -16,6 +18,7 @@ export interface Fills {
 }
 
 const FIRST_REACH = 256;
+const TRADES_A_STEP = 4096;
 
 /** Looks ahead in growing strides, so that a row which never fires costs little more than the trade is long. */
 function exitFor(watch: Watch, entry: number, end: number): number {
@@ -27,28 +30,46 @@ function exitFor(watch: Watch, entry: number, end: number): number {
   return end;
 }
 
-function trade({ start, end }: Market, buy: Signal, sell: Watch, cap: number, { entries, exits }: Fills): number {
-  /** For each of the `cap` places, the first close at which it is empty. One about to be sold is still taken. */
-  const freeAt = new Int32Array(cap);
+/**
+ * Adds up to a step's worth of trades to the `count` so far, and gives the new count. `freeAt` has, for each position
+ * that the cap allows, the first close at which its place is empty: one about to be sold is still taken.
+ */
+function trade(
+  { start, end }: Market,
+  buy: Signal,
+  sell: Watch,
+  freeAt: Int32Array,
+  fills: Fills,
+  count: number,
+): number {
+  const { entries, exits } = fills;
   // A signal on the last candle has no next open to fill at.
   const lastSignal = end - 1;
-  let count = 0;
-  for (let from = start; ; count++) {
+  for (let from = count > 0 ? entries[count - 1] : start, limit = count + TRADES_A_STEP; count < limit; count++) {
     let place = 0;
-    for (let other = 1; other < cap; other++) if (freeAt[other] < freeAt[place]) place = other;
+    for (let other = 1; other < freeAt.length; other++) if (freeAt[other] < freeAt[place]) place = other;
     const signal = nextSet(buy, Math.max(from, freeAt[place]), lastSignal);
-    if (signal >= lastSignal) return count;
+    if (signal >= lastSignal) break;
     from = entries[count] = signal + 1;
     freeAt[place] = exits[count] = exitFor(sell, from, end);
   }
+  return count;
 }
 
 /** The one simulation. Signals are judged at a candle's close, and orders, stops too, fill at the next open. */
-export function simulate(market: Market, rule: Rule): Fills {
+export function* simulateSteps(market: Market, rule: Rule): Steps<Fills> {
   const buy = buySignal(market, rule.buy);
   const sell = sellWatch(market, rule.sell);
   const entries = market.cache.get('entries', () => new Int32Array(market.end));
   const exits = market.cache.get('exits', () => new Int32Array(market.end));
-  const count = trade(market, buy, sell, positionCap(rule.sell), { entries, exits });
-  return { entries: entries.subarray(0, count), exits: exits.subarray(0, count) };
+  const freeAt = new Int32Array(positionCap(rule.sell));
+  for (let before = 0; ; before += TRADES_A_STEP) {
+    const count = trade(market, buy, sell, freeAt, { entries, exits }, before);
+    if (count < before + TRADES_A_STEP) return { entries: entries.subarray(0, count), exits: exits.subarray(0, count) };
+    yield;
+  }
+}
+
+export function simulate(market: Market, rule: Rule): Fills {
+  return finishSteps(simulateSteps(market, rule));
 }

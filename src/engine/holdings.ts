@@ -18,6 +18,8 @@ export interface Holdings {
   /** Each rise in the most entry cost held at once, with the stretch that it starts in. */
   capital: { stretch: number; cost: number }[];
   mostPositions: number;
+  /** The BTC that each trade bought, in entry order. */
+  bought: Float64Array;
 }
 
 export function holdingsOf(market: Market, { entries, exits }: Fills, sizing: Sizing): Holdings {
@@ -26,6 +28,7 @@ export function holdingsOf(market: Market, { entries, exits }: Fills, sizing: Si
   const from = cache.get('stretchFrom', () => new Int32Array(end));
   const quantity = cache.get('stretchQuantity', () => new Float64Array(end));
   const offset = cache.get('stretchOffset', () => new Float64Array(end));
+  const bought = cache.get('bought', () => new Float64Array(end));
   const capital: Holdings['capital'] = [];
   /** The open trades, the next to be sold last. */
   const held: number[] = [];
@@ -38,8 +41,8 @@ export function holdingsOf(market: Market, { entries, exits }: Fills, sizing: Si
   let stretch = 0;
   for (let at = market.start; at < end; stretch++) {
     while (heldCount > 0 && exits[held[heldCount - 1]] === at) {
-      const entryPrice = open[entries[held[--heldCount]]];
-      const sold = quantityAt(sizing, entryPrice);
+      const sold = bought[held[--heldCount]];
+      const entryPrice = open[entries[held[heldCount]]];
       banked += (open[at] - entryPrice) * sold;
       heldQuantity = heldCount > 0 ? heldQuantity - sold : 0;
       heldCost = heldCount > 0 ? heldCost - sold * entryPrice : 0;
@@ -47,10 +50,9 @@ export function holdingsOf(market: Market, { entries, exits }: Fills, sizing: Si
     if (next < entries.length && entries[next] === at) {
       let place = heldCount++;
       for (; place > 0 && exits[held[place - 1]] < exits[next]; place--) held[place] = held[place - 1];
-      held[place] = next++;
-      const bought = quantityAt(sizing, open[at]);
-      heldQuantity += bought;
-      heldCost += bought * open[at];
+      held[place] = next;
+      heldQuantity += bought[next] = quantityAt(sizing, open[at]);
+      heldCost += bought[next++] * open[at];
       if (heldCost > mostCost) capital.push({ stretch, cost: (mostCost = heldCost) });
     }
     from[stretch] = at;
@@ -58,7 +60,7 @@ export function holdingsOf(market: Market, { entries, exits }: Fills, sizing: Si
     offset[stretch] = banked - heldCost;
     at = Math.min(next < entries.length ? entries[next] : end, heldCount > 0 ? exits[held[heldCount - 1]] : end);
   }
-  return { from: from.subarray(0, stretch), quantity, offset, capital, mostPositions: held.length };
+  return { from: from.subarray(0, stretch), quantity, offset, capital, mostPositions: held.length, bought };
 }
 
 /** Cumulative P/L at the close of candle `index`, open positions included. It is 0 before the period. */

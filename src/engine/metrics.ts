@@ -2,11 +2,9 @@ import type { Drawdown } from './drawdown';
 import type { Fills } from './fills';
 import type { Holdings } from './holdings';
 import type { Market } from './market';
-import type { Sizing } from './strategy';
 
 import { drawdownOf } from './drawdown';
 import { fillPrice } from './market';
-import { quantityAt } from './strategy';
 
 /** Open trades count in every figure. Rates are in percent. */
 export interface Metrics extends Drawdown {
@@ -21,14 +19,14 @@ export interface Metrics extends Drawdown {
 /** What a run with gains and no loss counts as in the score. */
 export const NO_LOSS_PROFIT_FACTOR = 10;
 
-export function metricsOf(market: Market, { entries, exits }: Fills, holdings: Holdings, sizing: Sizing): Metrics {
+export function metricsOf(market: Market, { entries, exits }: Fills, holdings: Holdings): Metrics {
   const trades = entries.length;
   let gains = 0;
   let losses = 0;
   let wins = 0;
   for (let k = 0; k < trades; k++) {
     const entryPrice = fillPrice(market, entries[k]);
-    const pnl = (fillPrice(market, exits[k]) - entryPrice) * quantityAt(sizing, entryPrice);
+    const pnl = (fillPrice(market, exits[k]) - entryPrice) * holdings.bought[k];
     const won = +(pnl > 0);
     wins += won;
     gains += pnl * won;

@@ -36,5 +36,5 @@ export function runTrial(market: Market, rule: Rule, grid: Grid, index: number):
     slices.push(after - before);
     before = after;
   }
-  return { index, metrics: metricsOf(market, fills, holdings, rule), mostPositions: holdings.mostPositions, slices };
+  return { index, metrics: metricsOf(market, fills, holdings), mostPositions: holdings.mostPositions, slices };
 }
