@@ -5,10 +5,13 @@ import { fileURLToPath, pathToFileURL } from 'node:url';
 
 import { buildSync } from 'esbuild';
 
+import { generate } from '../scripts/generate.js';
+
 const [script] = process.argv.splice(2, 1);
 const folder = fileURLToPath(new URL('../node_modules/.cache/scripts/', import.meta.url));
 const outfile = `${folder}${process.pid}.mjs`;
 
+generate();
 mkdirSync(folder, { recursive: true });
 process.on('exit', () => rmSync(outfile, { force: true }));
 buildSync({

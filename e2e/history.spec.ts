@@ -166,3 +166,12 @@ test('a tablet shows History and the open run side by side', async ({ page }) =>
   const [row, result] = [await runRow(page, EMA).boundingBox(), await group(page, 'Headline figures').boundingBox()];
   expect(result.x).toBeGreaterThanOrEqual(row.x + row.width);
 });
+
+test('the tags sheet stays usable in the room that a keyboard leaves', async ({ page }) => {
+  await openHistory(page);
+  await runRow(page, EMA).click();
+  await button(page, 'Tags/Notes').click();
+  await field(page, 'Note').click();
+  await page.setViewportSize({ width: 390, height: 380 });
+  await expect(field(page, 'Note')).toBeInViewport({ ratio: 0.9 });
+});

@@ -33,7 +33,6 @@ function bundlePage(file) {
 
 function generate() {
   mkdirSync(GENERATED, { recursive: true });
-  mkdirSync(PAGES, { recursive: true });
   writeModule('version', 'string', version);
   writeModule('licences', '{ name: string; licence: string; text: string }[]', collectLicences());
   for (const file of readdirSync(PAGES).filter((name) => name.endsWith(PAGE_SUFFIX))) {

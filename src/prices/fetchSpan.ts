@@ -21,8 +21,9 @@ async function getPage(source: PriceSource, request: PageRequest, signal?: Abort
     try {
       return await source.getCandles(request, signal);
     } catch (error) {
-      const mayRetry = attempt < RETRY_DELAYS_MS.length && Date.now() - started < RETRY_WINDOW_MS;
-      if (!mayRetry || !(error instanceof PriceSourceError)) throw error;
+      if (attempt === RETRY_DELAYS_MS.length || !(error instanceof PriceSourceError)) throw error;
+      // A call that was cut off while the app was in the background fails late, and as `offline`.
+      if (error.kind === 'busy' && Date.now() - started > RETRY_WINDOW_MS) throw error;
       await pause(RETRY_DELAYS_MS[attempt]);
     }
   }

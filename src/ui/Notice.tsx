@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-import { View } from 'react-native';
+import { useEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 
 import { Button } from './Button';
 import { layout } from './Frame';
@@ -23,6 +24,10 @@ export interface NoticeProps {
 /** A tinted card with a coloured edge: advice, a banner or a failure. */
 export function Notice({ tone, title, message, actions = [], corner, children, style }: NoticeProps) {
   const styles = useStyles();
+  useEffect(() => {
+    // On a phone, the alert role alone announces nothing.
+    if (tone === 'error') AccessibilityInfo.announceForAccessibility(title);
+  }, [tone, title]);
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, styles[tone], style]}>
       <View style={styles.top}>

@@ -41,7 +41,7 @@ export function PickerField<T extends string>({ label, value, options, invalid, 
           label={option.label}
           enabled={!option.disabled}
           color={option.disabled ? `${colors.muted}80` : colors.strong}
-          style={{ backgroundColor: colors.field }}
+          style={{ backgroundColor: colors.field, fontFamily: FONTS.regular }}
         />
       ))}
     </Picker>

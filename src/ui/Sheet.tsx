@@ -7,7 +7,7 @@ import type { ReactNode } from 'react';
 
 import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
 import BottomSheet, { BottomSheetScrollView, useBottomSheet } from '@gorhom/bottom-sheet';
-import { createContext, useContext, useEffect, useRef } from 'react';
+import { createContext, useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -30,6 +30,8 @@ interface SheetProps {
   dragByHandleOnly?: boolean;
   /** Names what the sheet shows. When it changes, the sheet scrolls back to its top. */
   page?: string;
+  /** Keeps the end in sight as the keyboard takes room, while a field down there is being typed in. */
+  showsEnd?: boolean;
   children: ReactNode;
 }
 
@@ -78,14 +80,16 @@ export function Sheet({ children, ...parts }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { width } = useFrame();
-  const { title, onClose, pinned, footer, dragByHandleOnly, page } = parts;
+  const { title, onClose, pinned, footer, dragByHandleOnly, page, showsEnd } = parts;
+  const topInset = insets.top + 24;
+  const [room, setRoom] = useState<number>();
   const scroller = useRef<BottomSheetScrollViewMethods>(null);
   useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [page]);
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Overlay name={title} onBack={onClose}>
       <KeyboardAvoidingView behavior="padding" style={layout.fill}>
-        <View style={layout.fill}>
+        <View style={layout.fill} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}>
           <PartsContext value={parts}>
             <BottomSheet
               accessible={false}
@@ -97,14 +101,21 @@ export function Sheet({ children, ...parts }: SheetProps) {
               enableContentPanningGesture={onClose !== undefined && !dragByHandleOnly}
               enableOverDrag={false}
               animationConfigs={MOTION}
-              topInset={insets.top + 24}
+              topInset={topInset}
+              // One point short of the top: the library ignores a move to position 0, and would stay under the keyboard.
+              maxDynamicContentSize={room && room - topInset - 1}
               onClose={onClose}
               backdropComponent={Backdrop}
               backgroundComponent={Background}
               handleComponent={TitleBar}
               style={{ marginHorizontal: Math.max(0, (width - COLUMN_WIDTH) / 2) }}
             >
-              <BottomSheetScrollView ref={scroller} keyboardShouldPersistTaps="handled" tabIndex={0}>
+              <BottomSheetScrollView
+                ref={scroller}
+                onLayout={() => showsEnd && scroller.current?.scrollToEnd({ animated: false })}
+                keyboardShouldPersistTaps="handled"
+                tabIndex={0}
+              >
                 {children}
                 {footer ? <View style={styles.footer}>{footer}</View> : null}
                 <View style={{ height: insets.bottom + GUTTER }} />

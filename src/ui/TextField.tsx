@@ -13,22 +13,27 @@ import { Icon } from './Icon';
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
   name: string;
   problem?: string;
+  onFocusChange?(isFocused: boolean): void;
   before?: ReactNode;
   after?: ReactNode;
   style?: StyleProp<ViewStyle>;
 }
 
-export function TextField({ name, problem, before, after, style, ...input }: TextFieldProps) {
+export function TextField({ name, problem, onFocusChange, before, after, style, ...input }: TextFieldProps) {
   const field = useFieldStyles();
   const [isFocused, setFocused] = useState(false);
+  const focus = (is: boolean) => () => {
+    setFocused(is);
+    onFocusChange?.(is);
+  };
   return (
     <View style={style}>
       <View style={[field.box, styles.box, isFocused && field.focused, problem !== undefined && field.invalid]}>
         {before}
         <Input
           aria-label={name}
-          onFocus={() => setFocused(true)}
-          onBlur={() => setFocused(false)}
+          onFocus={focus(true)}
+          onBlur={focus(false)}
           style={input.multiline && styles.multiline}
           {...input}
         />
@@ -65,6 +70,13 @@ export function SearchField({ placeholder, value, onChange, style }: SearchField
 
 const styles = StyleSheet.create({
   box: { gap: 10 },
-  multiline: { minHeight: 112, paddingTop: 10, paddingBottom: 10, lineHeight: 20, textAlignVertical: 'top' },
+  multiline: {
+    minHeight: 112,
+    maxHeight: 140,
+    paddingTop: 10,
+    paddingBottom: 10,
+    lineHeight: 20,
+    textAlignVertical: 'top',
+  },
   after: { marginRight: -10, marginVertical: -1 },
 });

@@ -30,6 +30,7 @@ export function LabelsSheet({ run, onClose }: { run: Run; onClose(): void }) {
   const knownTags = useStore(history.$tags).map(({ tag }) => tag);
   const [form, setForm] = useState<LabelForm>({ name: run.name, tags: run.tags, typedTag: '', note: run.note });
   const [failure, setFailure] = useState<string>();
+  const [isInNote, setInNote] = useState(false);
   const [openings, setOpenings] = useState(0);
   const { labels, problems } = readLabelForm(form, run, knownTags);
   const change = (patch: Partial<LabelForm>) => setForm((before) => ({ ...before, ...patch }));
@@ -68,7 +69,14 @@ export function LabelsSheet({ run, onClose }: { run: Run; onClose(): void }) {
   );
 
   return (
-    <Sheet key={openings} title="Tags and notes" onClose={() => finish(true)} footer={footer} dragByHandleOnly>
+    <Sheet
+      key={openings}
+      title="Tags and notes"
+      onClose={() => finish(true)}
+      footer={footer}
+      dragByHandleOnly
+      showsEnd={isInNote}
+    >
       <Caption title="Name" />
       <TextField
         name="Name"
@@ -124,6 +132,7 @@ export function LabelsSheet({ run, onClose }: { run: Run; onClose(): void }) {
       <TextField
         name="Note"
         multiline
+        onFocusChange={setInNote}
         placeholder="What did you try, and what did you learn? Notes are never exported."
         value={form.note}
         problem={problems.note}
