@@ -1,6 +1,8 @@
 // Real touch input through the Chrome DevTools Protocol: the browser scrolls, cancels and times it as a phone's does.
 import type { Page } from '@playwright/test';
 
+import { setTimeout as delay } from 'node:timers/promises';
+
 export interface Point {
   x: number;
   y: number;
@@ -49,7 +51,7 @@ export async function fingersOn(page: Page) {
 
   /** Comes to rest first, so that nothing glides on. */
   async function lift() {
-    await page.waitForTimeout(REST_MS);
+    await delay(REST_MS);
     await send('touchEnd', []);
   }
 
@@ -58,6 +60,14 @@ export async function fingersOn(page: Page) {
     grab,
     move,
     lift,
+
+    /** Moves once a frame as a touch screen does, without waiting for the page to keep up. */
+    async stream(to: Point, frames: number) {
+      const sent = route([to], frames).map((points, frame) =>
+        delay((frame * 1000) / 60).then(() => send('touchMove', points)),
+      );
+      await Promise.all(sent);
+    },
 
     async tap(point: Point) {
       await Promise.all([press(point), send('touchEnd', [])]);

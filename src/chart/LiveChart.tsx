@@ -23,8 +23,8 @@ import { sceneOf } from './viewport/scene';
 import { candlesIn, clamp, FEWEST_CANDLES } from './viewport/viewport';
 import { describeView } from './viewport/words';
 
-/** Android turns each SVG into a bitmap, and not every phone can show a wider one than this. */
-const WIDEST_STRIP_PIXELS = 4090;
+/** Android turns each SVG into a bitmap, and some phones cannot show one over 4,096 pixels wide. */
+const WIDEST_STRIP_PIXELS = 4000;
 
 interface LiveChartProps extends Pick<PriceChartProps, 'dividerTime' | 'showTrade' | 'onOpenTrade'> {
   data: ChartData;
@@ -40,14 +40,14 @@ export function LiveChart({ data, layout, width, dividerTime, showTrade, onOpenT
   const { textScale } = useTextRoom();
   const screens = clamp(WIDEST_STRIP_PIXELS / PixelRatio.getPixelSizeForLayoutSize(width), 1.5, 3);
   const { camera, drawing } = useCamera(openingView(data), screens);
-  const { view, anchor, jumps } = drawing;
-  const crosshair = useCrosshair();
+  const { view, anchor, jumps, isDraft } = drawing;
+  const crosshair = useCrosshair(view);
   const { chosenTrade, moves } = useMoves(data, camera);
   const [isLog, setLog] = useState<boolean>();
 
   const scene = useMemo(
-    () => sceneOf(data, view, { width, heights, textScale, screens, isLog, chosenTrade, dividerTime }),
-    [data, view, width, heights, textScale, screens, isLog, chosenTrade, dividerTime],
+    () => sceneOf(data, view, { width, heights, textScale, screens, isDraft, isLog, chosenTrade, dividerTime }),
+    [data, view, width, heights, textScale, screens, isDraft, isLog, chosenTrade, dividerTime],
   );
   const priceScale = scene.panes[0].scale;
   const switchScale = useCallback(() => setLog(!priceScale.isLog), [priceScale.isLog]);
@@ -81,6 +81,7 @@ export function LiveChart({ data, layout, width, dividerTime, showTrade, onOpenT
             accessible
             role="img"
             aria-label={describeView(data, view)}
+            aria-busy={isDraft}
             style={[styles.plot, { width: width + CARET_OVERHANG }]}
           >
             <MovingStrip key={`${jumps} ${anchor.span}`} {...{ scene, camera, anchor, jumps, layout, width }} />

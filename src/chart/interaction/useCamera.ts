@@ -25,6 +25,8 @@ export interface Camera {
 export interface Drawing {
   view: Viewport;
   jumps: number;
+  /** It was asked for in motion, so another follows at rest. */
+  isDraft: boolean;
   /**
    * The view from which the strip's transform is reckoned. A pan keeps it, so React can swap the strip under a moving
    * finger without having to change the transform in the same frame.
@@ -38,7 +40,7 @@ export function useCamera(opening: Viewport, screens: number): { camera: Camera;
   const span = useSharedValue(opening.span);
   const isMoving = useSharedValue(false);
   const jumps = useSharedValue(0);
-  const [drawing, setDrawing] = useState<Drawing>({ view: opening, jumps: 0, anchor: opening });
+  const [drawing, setDrawing] = useState<Drawing>({ view: opening, jumps: 0, isDraft: false, anchor: opening });
   /** Null while React is drawing. */
   const shown = useSharedValue<Drawing | null>(null);
 
@@ -57,10 +59,10 @@ export function useCamera(opening: Viewport, screens: number): { camera: Camera;
     return { from, span, isMoving, jumps, view, jumpTo };
   }, [from, span, isMoving, jumps]);
 
-  const redraw = useCallback((view: Viewport, jumpCount: number) => {
+  const redraw = useCallback((view: Viewport, jumpCount: number, isDraft: boolean) => {
     setDrawing((last) => {
       const isPan = last.jumps === jumpCount && last.view.span === view.span;
-      return { view, jumps: jumpCount, anchor: isPan ? last.anchor : view };
+      return { view, jumps: jumpCount, isDraft, anchor: isPan ? last.anchor : view };
     });
   }, []);
 
@@ -76,9 +78,9 @@ export function useCamera(opening: Viewport, screens: number): { camera: Camera;
     ({ live, count, moving, last }) => {
       if (!last) return;
       const hasMoved = live.from !== last.view.from || live.span !== last.view.span;
-      if (count !== last.jumps || (moving ? isRunningOut(live, last.view, screens) : hasMoved)) {
+      if (count !== last.jumps || (moving ? isRunningOut(live, last.view, screens) : hasMoved || last.isDraft)) {
         shown.set(null);
-        scheduleOnRN(redraw, live, count);
+        scheduleOnRN(redraw, live, count, moving);
       }
     },
   );

@@ -9,7 +9,7 @@ import {
   useSimultaneousGestures,
   useTapGesture,
 } from 'react-native-gesture-handler';
-import { cancelAnimation, Easing, useSharedValue, withTiming } from 'react-native-reanimated';
+import { cancelAnimation, Easing, ReduceMotion, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
 import { candleAtX, glideFrom, panBy, zoomBy } from '../viewport/viewport';
@@ -71,8 +71,10 @@ export function usePlotGestures({ camera, crosshairCandle, period, width, onTap 
         'worklet';
         if (isFinished) isMoving.set(false);
       };
+      // Like the system's own scrolling, it also glides with reduced motion, where it would otherwise leap.
+      const timing = { duration: glide.durationMs, easing: Easing.out(Easing.cubic), reduceMotion: ReduceMotion.Never };
       if (glide.durationMs === 0) rest(true);
-      else from.set(withTiming(glide.from, { duration: glide.durationMs, easing: Easing.out(Easing.cubic) }, rest));
+      else from.set(withTiming(glide.from, timing, rest));
     },
   });
 

@@ -5,9 +5,9 @@ import type { ChartData } from '../viewport/chartData';
 import type { ValueScale } from '../viewport/valueScale';
 
 import { useStore } from '@nanostores/react';
-import { memo } from 'react';
+import { memo, useCallback, useEffect } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useDerivedValue } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useDerivedValue, useSharedValue } from 'react-native-reanimated';
 import Svg, { Line } from 'react-native-svg';
 
 import { formatUtc } from '../../format/dates';
@@ -18,6 +18,7 @@ import { CARET_OVERHANG } from '../viewport/carets';
 import { clamp, xOfCandle } from '../viewport/viewport';
 import { AXIS_INSET } from './Axes';
 import { useTextRoom } from './measures';
+import { OWN_LAYER } from './ownLayer';
 
 const DOT_SIZE = 9;
 const TIME_TAG_WIDTH = 92;
@@ -45,7 +46,8 @@ function Lines({ data, crosshair, camera, layout, priceScale, width, candle }: C
   const styles = useStyles();
   const { textScale, tagHeight, axisHeight } = useTextRoom();
   const { from, span } = camera;
-  const pointed = crosshair.candle;
+  const { candle: pointed, $candle } = crosshair;
+  const { time, close } = data.market.candles;
   const tagWidth = TIME_TAG_WIDTH * textScale;
 
   const x = useDerivedValue(() => xOfCandle(pointed.get() ?? -1, { from: from.get(), span: span.get() }, width));
@@ -56,25 +58,27 @@ function Lines({ data, crosshair, camera, layout, priceScale, width, candle }: C
     transform: [{ translateX: clamp(x.get() - tagWidth / 2, 0, width - tagWidth) }],
   }));
 
-  const { time, close } = data.market.candles;
+  const yOf = useCallback((at: number) => clamp(priceScale.y(close[at]), 0, priceScale.height), [priceScale, close]);
+  const y = useSharedValue(yOf(candle));
+  useEffect(() => $candle.subscribe((at) => at !== null && y.set(yOf(at))), [$candle, y, yOf]);
+  const atClose = useAnimatedStyle(() => ({ transform: [{ translateY: y.get() }] }));
+
   const { top } = layout.panes[0];
-  const y = clamp(priceScale.y(close[candle]), 0, priceScale.height);
-  const atClose = { transform: [{ translateY: y }] };
   const timeTag = { top: layout.axisTop + (axisHeight - tagHeight) / 2, width: tagWidth, height: tagHeight };
 
   return (
     <Animated.View aria-hidden style={[styles.all, shown]}>
-      <View style={[styles.across, { top: top - tagHeight / 2, height: tagHeight }, atClose]}>
+      <Animated.View style={[styles.across, { top: top - tagHeight / 2, height: tagHeight }, atClose]}>
         <Dashes width={width + CARET_OVERHANG} />
         <View style={[styles.tag, styles.priceTag]}>
           <Text variant="axis" color="background" weight="medium" figures numberOfLines={1} adjustsFontSizeToFit>
             {formatReading(close[candle])}
           </Text>
         </View>
-      </View>
+      </Animated.View>
       <Animated.View style={[styles.moved, { top }, atCandle]}>
         <Dashes height={layout.axisTop - top} />
-        <View testID="crosshair" style={[styles.dot, atClose]} />
+        <Animated.View testID="crosshair" style={[styles.dot, atClose]} />
       </Animated.View>
       <Animated.View style={[styles.moved, styles.tag, timeTag, underCandle]}>
         <Text variant="axis" color="background" weight="medium" figures align="center" numberOfLines={1}>
@@ -87,14 +91,14 @@ function Lines({ data, crosshair, camera, layout, priceScale, width, candle }: C
 
 /** Dashed lines through the close of one candle, with a tag on each axis. They move with the candle in a pan. */
 export function CrosshairLayer(props: CrosshairProps) {
-  const candle = useStore(props.crosshair.$candle);
+  const candle = useStore(props.crosshair.$reading);
   return candle !== null && <Lines {...props} candle={candle} />;
 }
 
 const useStyles = makeStyles((colors) => ({
   all: { position: 'absolute', inset: 0, overflow: 'hidden' },
-  across: { position: 'absolute', left: 0, right: 0, flexDirection: 'row', alignItems: 'center' },
-  moved: { position: 'absolute', left: 0 },
+  across: { ...OWN_LAYER, position: 'absolute', left: 0, right: 0, flexDirection: 'row', alignItems: 'center' },
+  moved: { ...OWN_LAYER, position: 'absolute', left: 0 },
   tag: { backgroundColor: colors.body, borderRadius: RADIUS.tag, justifyContent: 'center' },
   priceTag: { flex: 1, alignSelf: 'stretch', marginHorizontal: 2, paddingLeft: AXIS_INSET - 2 },
   dot: {

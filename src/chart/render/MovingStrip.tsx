@@ -8,6 +8,7 @@ import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { shiftBetween } from '../viewport/viewport';
 import { TimeLabels } from './Axes';
+import { OWN_LAYER } from './ownLayer';
 import { SheetView } from './SheetView';
 
 interface MovingStripProps extends Pick<Drawing, 'anchor' | 'jumps'> {
@@ -44,7 +45,7 @@ export const MovingStrip = memo(function MovingStrip({
   const pointsACandle = width / view.span;
   const place = { left: (strip.from - anchor.from) * pointsACandle, width: strip.width };
   return (
-    <Animated.View style={[styles.strip, follow]}>
+    <Animated.View style={[styles.strip, { width }, follow]}>
       {scene.panes.map(({ sheet }, index) => (
         <View key={index} style={[styles.part, place, { top: layout.panes[index].top }]}>
           <SheetView sheet={sheet} />
@@ -63,4 +64,4 @@ export const MovingStrip = memo(function MovingStrip({
   );
 });
 
-const styles = StyleSheet.create({ strip: { flex: 1 }, part: { position: 'absolute' } });
+const styles = StyleSheet.create({ strip: { flex: 1, ...OWN_LAYER }, part: { position: 'absolute' } });

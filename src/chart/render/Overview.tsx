@@ -13,6 +13,7 @@ import { GUTTER, makeStyles, RADIUS, TOUCH_SIZE } from '../../ui/theme';
 import { useOverviewGestures } from '../interaction/useOverviewGestures';
 import { overviewSheet } from '../viewport/overviewSheet';
 import { candlesIn, clamp, middleOf, panBy } from '../viewport/viewport';
+import { OWN_LAYER } from './ownLayer';
 import { SheetView } from './SheetView';
 
 const TRACK_HEIGHT = 32;
@@ -77,6 +78,7 @@ const useStyles = makeStyles((colors) => ({
   touch: { height: TOUCH_SIZE, justifyContent: 'center' },
   track: { backgroundColor: colors.field, borderRadius: RADIUS.chip, pointerEvents: 'none' },
   window: {
+    ...OWN_LAYER,
     position: 'absolute',
     height: TRACK_HEIGHT,
     borderWidth: 1,

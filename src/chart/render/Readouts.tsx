@@ -44,7 +44,7 @@ interface ReadoutsProps {
 export function Readouts({ data, layout, crosshair, restingCandle }: ReadoutsProps) {
   const styles = useStyles();
   const { rowHeight } = useTextRoom();
-  const pointed = useStore(crosshair.$candle);
+  const pointed = useStore(crosshair.$reading);
   const candle = pointed ?? restingCandle;
   const event = pointed === null ? undefined : describeCandle(data, candle);
   const row = [styles.row, { height: rowHeight }];

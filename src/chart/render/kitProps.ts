@@ -12,12 +12,15 @@ const noLabel = () => '';
  * Sets chart-kit up so that one unit of either axis is one point, which lets its lines share the sheet's scales, the
  * logarithmic one included. Its plot begins `left` points from the sheet's edge.
  */
-export function kitProps({ xs, strokes, height }: Sheet, colorOf: (ink: Ink) => string) {
+export function kitProps({ xs, strokes, width, height }: Sheet, colorOf: (ink: Ink) => string) {
   const keys = strokes.map((_, line) => `y${line}`);
-  const data = xs.map((x, index) => {
+  // An empty row past each edge makes the plot cover the sheet, because chart-kit clips to its own width.
+  const left = Math.min(0, xs[0]) - 1;
+  const right = Math.max(width, xs[xs.length - 1]) + 1;
+  const data = [left, ...xs, right].map((x, index) => {
     const row: Row = { x };
     for (let line = 0; line < keys.length; line++) {
-      const y = strokes[line].ys[index];
+      const y = strokes[line].ys[index - 1] ?? NaN;
       row[keys[line]] = Number.isNaN(y) ? null : height - y;
     }
     return row;
@@ -30,7 +33,7 @@ export function kitProps({ xs, strokes, height }: Sheet, colorOf: (ink: Ink) => 
       color: colorOf(ink),
       strokeWidth: thickness,
     })),
-    width: xs[xs.length - 1] - xs[0] + KIT_PADDING.left + KIT_PADDING.right,
+    width: right - left + KIT_PADDING.left + KIT_PADDING.right,
     height: height + KIT_PADDING.top + KIT_PADDING.bottom,
     yDomain: [0, height],
     connectNulls: true,
@@ -42,5 +45,5 @@ export function kitProps({ xs, strokes, height }: Sheet, colorOf: (ink: Ink) => 
     formatYLabel: noLabel,
     accessibilityLabel: '',
   };
-  return { left: xs[0], props };
+  return { left, props };
 }

@@ -76,8 +76,9 @@ export function oscillatorScene(data: ChartData, pane: Pane, { view, strip, heig
   const floor = pane.lines.some(({ mark }) => mark === 'bars') ? [0] : [];
   const fixed = [...pane.levels, ...(pane.domain ?? floor)];
   const extents = pane.lines.map(({ label }) => extentInView(data.series[label], view));
-  const scale = fitScale(joinExtents([extentOfValues(fixed), ...extents]), height, MARGIN_POINTS);
-  const ticks = valueTicks(scale, { values: pane.domain && fixed });
+  const extent = joinExtents([extentOfValues(fixed), ...extents]);
+  const scale = fitScale(extent, height, MARGIN_POINTS);
+  const ticks = extent.low <= extent.high ? valueTicks(scale, { values: pane.domain && fixed }) : [];
   const { shapes, strokes } = indicatorMarks(data, pane, strip, scale);
   const levels: Shape = { layer: 'level', ink: 'muted', path: horizontalsPath(pane.levels.map(scale.y), strip.width) };
   const under = [...backdrop(strip, [], height), levels, ...shapes];

@@ -23,10 +23,7 @@ export interface Pane {
 /** The price pane, then one for each oscillator. What several rows use is there once. */
 export function panesOf(rows: readonly Condition[]): Pane[] {
   const panes: Pane[] = [{ title: null, lines: [], bands: [], levels: [] }];
-  const plots = plotsOf(rows);
-  let ink = 0;
-  // Overlays choose their colours first, because they are the ones that have to be told apart.
-  for (const plot of [...plots.filter(({ pane }) => !pane), ...plots.filter(({ pane }) => pane)]) {
+  for (const plot of plotsOf(rows)) {
     const known = panes.find(({ title }) => title === plot.pane);
     const pane = known ?? { title: plot.pane, lines: [], bands: [], levels: [], domain: plot.domain };
     if (!known) panes.push(pane);
@@ -35,7 +32,8 @@ export function panesOf(rows: readonly Condition[]): Pane[] {
       if (pane.lines.some(({ label }) => label === line.label)) return;
       // The edges of a band never cross, so one colour does for both. Those of the cloud do.
       const isLowerEdge = plot.style === 'band' && position === 1 && plot.indicator !== 'ichimoku';
-      pane.lines.push({ ...line, ink: isLowerEdge ? ink - 1 : ink++, mark });
+      const lastInk = pane.lines[pane.lines.length - 1]?.ink ?? -1;
+      pane.lines.push({ ...line, ink: isLowerEdge ? lastInk : lastInk + 1, mark });
     });
     const [one, other] = plot.lines.map(({ label }) => label);
     if (plot.style === 'band' && !pane.bands.some(([a, b]) => a === one && b === other)) pane.bands.push([one, other]);

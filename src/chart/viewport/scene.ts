@@ -18,6 +18,8 @@ export interface SceneOptions {
   textScale: number;
   /** How many viewports wide the strip is. */
   screens: number;
+  /** For a chart in motion: half the points, in half the time. */
+  isDraft?: boolean;
   /** Left out, the price axis chooses for itself. */
   isLog?: boolean;
   chosenTrade?: number;
@@ -33,16 +35,20 @@ export interface Scene {
   carets: Caret[];
 }
 
+/** chart-kit's time grows with lines × points, so more lines than this share the same number of points. */
+const FULL_DETAIL_LINES = 7;
+
 export function sceneOf(data: ChartData, view: Viewport, options: SceneOptions): Scene {
   const { heights, dividerTime } = options;
   const { time } = data.market.candles;
   const stretch = stripAround(view, options.screens, data.period);
   const width = (options.width * stretch.span) / view.span;
   const dividers = dividerTime === undefined ? [] : [firstAtOrAfter(time, dividerTime) - 0.5];
+  const detail = Math.min(1, FULL_DETAIL_LINES / (1 + Object.keys(data.series).length)) / (options.isDraft ? 2 : 1);
   const strip: Strip = {
     ...stretch,
     width,
-    buckets: bucketsOf(stretch, width, data.period),
+    buckets: bucketsOf(stretch, width, data.period, detail),
     ticks: candleTicks(time, stretch, width, options.textScale),
     dividers: dividers.map((candle) => xOfCandle(candle, stretch, width)).filter((x) => x >= 0 && x <= width),
   };

@@ -35,9 +35,12 @@ export function extentsBetween(values: Float64Array, edges: readonly number[]): 
   });
 }
 
-/** Buckets lie on a grid that depends on the zoom alone, so a line keeps its shape while it is panned. */
-export function bucketsOf(strip: Viewport, width: number, period: Viewport): Buckets {
-  const wanted = Math.ceil(strip.span / Math.min(MOST_BUCKETS, width / NARROWEST_BUCKET_POINTS));
+/**
+ * Buckets lie on a grid that depends on the zoom alone, so a line keeps its shape wherever it is panned to. A `detail`
+ * under 1 gives that share of the most buckets.
+ */
+export function bucketsOf(strip: Viewport, width: number, period: Viewport, detail = 1): Buckets {
+  const wanted = Math.ceil(strip.span / Math.min(detail * MOST_BUCKETS, width / NARROWEST_BUCKET_POINTS));
   const size = wanted > 2 * BLOCK_SIZE ? Math.ceil(wanted / BLOCK_SIZE) * BLOCK_SIZE : wanted;
   const end = Math.min(period.from + period.span, Math.ceil((strip.from + strip.span + 1) / size) * size);
   const edges = [Math.max(period.from, Math.floor((strip.from - 1) / size) * size)];

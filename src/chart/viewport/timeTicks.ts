@@ -6,7 +6,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../engine/timeframes';
 import { formatUtc } from '../../format/dates';
 import { candlesIn, xOfCandle } from './viewport';
 
-/** The room that a label needs at the usual text size. */
+/** The room that the widest label needs at the usual text size. */
 export const TIME_LABEL_WIDTH = 60;
 
 const MONTH_MS = 30 * DAY_MS;
@@ -32,6 +32,10 @@ function roundTimes(stepMs: number, first: number, last: number): number[] {
   return multiples(stepMs / MONTH_MS, monthOf(first - 1) + 1, monthOf(last)).map((month) => Date.UTC(1970, month));
 }
 
+function roomFor(stepMs: number): number {
+  return TIME_LABEL_WIDTH * (stepMs >= MONTH_MS && stepMs < YEAR_MS ? 1 : 0.85);
+}
+
 function labelOf(time: number, stepMs: number): string {
   if (stepMs >= MONTH_MS) return formatUtc(time, stepMs >= YEAR_MS ? 'YYYY' : 'MMM YYYY');
   return formatUtc(time, time % DAY_MS === 0 ? 'D MMM' : 'HH:mm');
@@ -39,9 +43,9 @@ function labelOf(time: number, stepMs: number): string {
 
 /** Round UTC times from `first` to `last`, clear of each other. `xOf` gives NaN for a time that has no place. */
 export function timeTicks(first: number, last: number, xOf: (time: number) => number, textScale: number): Tick[] {
-  const room = TIME_LABEL_WIDTH * textScale;
-  const neededMs = (1.08 * room * (last - first)) / Math.max(1, xOf(last) - xOf(first));
-  const stepMs = STEPS_MS.find((step) => step >= neededMs) ?? 10 * YEAR_MS;
+  const pointsAMs = Math.max(1, xOf(last) - xOf(first)) / (last - first);
+  const stepMs = STEPS_MS.find((step) => step * pointsAMs >= 1.1 * roomFor(step) * textScale) ?? 10 * YEAR_MS;
+  const room = roomFor(stepMs) * textScale;
   const ticks: Tick[] = [];
   for (const time of roundTimes(stepMs, first, last)) {
     const at = xOf(time);
