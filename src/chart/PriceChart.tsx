@@ -4,7 +4,8 @@ import type { Strategy } from '../engine/strategy';
 
 import { View } from 'react-native';
 
-import { GUTTER, makeStyles, RADIUS } from '../ui/theme';
+import { Placeholder } from '../ui/Placeholder';
+import { GUTTER } from '../ui/theme';
 import { LiveChart } from './LiveChart';
 import { useOwnWidth, useTextRoom } from './render/measures';
 import { useChartData } from './useChartData';
@@ -30,7 +31,6 @@ export function usePriceChartHeight(strategy: Strategy): number {
 
 /** A run's closes, indicators and trades, to pan, zoom and read. It takes its parent's full width. */
 export function PriceChart({ market, strategy, trades, ...more }: PriceChartProps) {
-  const styles = useStyles();
   const own = useOwnWidth();
   const width = own.width - useTextRoom().axisWidth - CARET_OVERHANG;
   const layout = usePriceLayout(strategy);
@@ -40,12 +40,8 @@ export function PriceChart({ market, strategy, trades, ...more }: PriceChartProp
       {data && width > GUTTER ? (
         <LiveChart data={data} layout={layout} width={width} {...more} />
       ) : (
-        <View accessible role="progressbar" aria-label="Drawing the chart" style={styles.waiting} />
+        <Placeholder height={layout.height} label="Drawing the chart" />
       )}
     </View>
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  waiting: { flex: 1, margin: GUTTER, borderRadius: RADIUS.field, backgroundColor: colors.grid },
-}));

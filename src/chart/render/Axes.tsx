@@ -6,7 +6,7 @@ import Animated from 'react-native-reanimated';
 
 import { Text } from '../../ui/Text';
 import { TIME_LABEL_WIDTH } from '../viewport/timeTicks';
-import { useTextRoom } from './measures';
+import { ONE_LINE, useTextRoom } from './measures';
 
 /** From the plot's edge to the text of the value axis. */
 export const AXIS_INSET = 7;
@@ -16,7 +16,7 @@ export function ValueAxis({ ticks }: { ticks: readonly Tick[] }) {
   const { axisWidth, tagHeight } = useTextRoom();
   return ticks.map(({ at, label }, index) => (
     <View key={index} style={[styles.value, { top: at - tagHeight / 2, width: axisWidth, height: tagHeight }]}>
-      <Text variant="axis" figures numberOfLines={1} adjustsFontSizeToFit>
+      <Text variant="axis" figures {...ONE_LINE}>
         {label}
       </Text>
     </View>

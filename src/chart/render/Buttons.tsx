@@ -14,7 +14,7 @@ import { layout } from '../../ui/Frame';
 import { Text } from '../../ui/Text';
 import { RADIUS, TOUCH_SIZE } from '../../ui/theme';
 import { Touch } from '../../ui/Touch';
-import { useTextRoom } from './measures';
+import { ONE_LINE, useTextRoom } from './measures';
 
 interface TradeStepperProps {
   count: number;
@@ -43,7 +43,7 @@ export const TradeStepper = memo(function TradeStepper({
       <IconButton label="Previous trade" icon={faChevronLeft} size={13} color="body" {...leadingTo(previous)} />
       {current === undefined ? (
         <View style={styles.name}>
-          <Text variant="small" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="small" align="center" {...ONE_LINE}>
             {count > 0 ? formatCount(count, 'trade') : 'No trades'}
           </Text>
         </View>
@@ -53,7 +53,7 @@ export const TradeStepper = memo(function TradeStepper({
           onPress={() => onOpen(current)}
           style={styles.name}
         >
-          <Text variant="small" color="accent" weight="medium" align="center" numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="small" color="accent" weight="medium" align="center" {...ONE_LINE}>
             Trade {formatNumber(current + 1)}
           </Text>
         </Touch>

@@ -17,7 +17,7 @@ import { makeStyles, RADIUS, useTheme } from '../../ui/theme';
 import { CARET_OVERHANG } from '../viewport/carets';
 import { clamp, xOfCandle } from '../viewport/viewport';
 import { AXIS_INSET } from './Axes';
-import { useTextRoom } from './measures';
+import { ONE_LINE, useTextRoom } from './measures';
 import { OWN_LAYER } from './ownLayer';
 
 const DOT_SIZE = 9;
@@ -71,7 +71,7 @@ function Lines({ data, crosshair, camera, layout, priceScale, width, candle }: C
       <Animated.View style={[styles.across, { top: top - tagHeight / 2, height: tagHeight }, atClose]}>
         <Dashes width={width + CARET_OVERHANG} />
         <View style={[styles.tag, styles.priceTag]}>
-          <Text variant="axis" color="background" weight="medium" figures numberOfLines={1} adjustsFontSizeToFit>
+          <Text variant="axis" color="background" weight="medium" figures {...ONE_LINE}>
             {formatReading(close[candle])}
           </Text>
         </View>

@@ -15,7 +15,7 @@ import { READOUT_PADDING, TOP_MARGIN } from '../usePriceLayout';
 import { ENTRY_GAP_POINTS } from '../viewport/legend';
 import { describeCandle } from '../viewport/words';
 import { colorOf } from './ink';
-import { useTextRoom } from './measures';
+import { ONE_LINE, useTextRoom } from './measures';
 
 const Reading = memo(function Reading({ entry: { label, ink }, value }: { entry: LegendEntry; value: number }) {
   const styles = useStyles();
@@ -23,7 +23,7 @@ const Reading = memo(function Reading({ entry: { label, ink }, value }: { entry:
   const figure = Number.isNaN(value) ? '–' : formatReading(value);
   const color = colorOf(ink ?? 'muted', theme);
   return (
-    <Text variant="small" figures numberOfLines={1} adjustsFontSizeToFit style={[styles.shrink, { color }]}>
+    <Text variant="small" figures {...ONE_LINE} style={[styles.shrink, { color }]}>
       {`${label} `}
       <Text variant="small" color={ink === undefined ? 'strong' : 'body'} figures>
         {figure}
@@ -47,7 +47,7 @@ export function Readouts({ data, layout, crosshair, restingCandle }: ReadoutsPro
   const pointed = useStore(crosshair.$reading);
   const candle = pointed ?? restingCandle;
   const event = pointed === null ? undefined : describeCandle(data, candle);
-  const row = [styles.row, { height: rowHeight }];
+  const row = [styles.row, { minHeight: rowHeight }];
 
   return (
     <View role="group" aria-label="Candle readout" style={styles.all}>
@@ -55,7 +55,7 @@ export function Readouts({ data, layout, crosshair, restingCandle }: ReadoutsPro
         <Text variant="small" color="body" figures>
           {formatDateTime(data.market.candles.time[candle])}
         </Text>
-        <Text variant="small" color={event?.side} numberOfLines={1} adjustsFontSizeToFit style={styles.shrink}>
+        <Text variant="small" color={event?.side} {...ONE_LINE} style={styles.shrink}>
           {pointed === null ? 'Hold to read' : event?.text}
         </Text>
       </View>

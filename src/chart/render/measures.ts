@@ -6,6 +6,9 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_FONT_SCALE } from '../../ui/theme';
 import { clamp } from '../viewport/viewport';
 
+/** For a text that shrinks a little where it would be cut short. Its box must be taller than its line, or free to grow. */
+export const ONE_LINE = { numberOfLines: 1, adjustsFontSizeToFit: true, minimumFontScale: 0.7 };
+
 /** The room that a chart's text takes, which follows the device's text size. */
 export function useTextRoom() {
   const textScale = clamp(useWindowDimensions().fontScale, 1, MAX_FONT_SCALE);
