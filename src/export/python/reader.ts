@@ -12,7 +12,8 @@ def read_rows(text):
             names = [name.strip().lower() for name in next(csv.reader([line], **style))]
             if all(names.count(name) == 1 for name in Candles._fields):
                 return dict(pick_cells(csv.reader(lines[top:], **style), names, top))
-    raise BadFile("it needs a header that names, once each: " + ", ".join(Candles._fields))
+    wanted = ", ".join(Candles._fields)
+    raise BadFile(f"it needs a header that names, once each: {wanted}")
 
 
 def pick_cells(rows, names, top):
@@ -30,12 +31,17 @@ def number_reader(cells):
     """Reads numbers the way these cells are written: 1,234.50 or 1.234,50."""
     # Three digits after a mark prove nothing: 1,234 could be either.
     marks = set(re.findall(r"([.,])(?:\d\d?|\d{4,})$", "\n".join(cells), re.MULTILINE))
-    point, gap = (",", r"[.\s']") if marks == {","} else (".", r"[,\s']" if marks else " ")
-    shape = re.compile(rf"(\d+|[1-9]\d?\d?({gap}\d\d\d)+)([{point}]\d*)?([eE][-+]?\d\d?)?")
+    if marks == {","}:
+        point, gap = ",", r"[.\s']"
+    else:
+        point, gap = ".", r"[,\s']" if marks else r"[\s']"
+    whole = rf"(\d+|[1-9]\d?\d?({gap}\d\d\d)+)"
+    shape = re.compile(rf"{whole}([{point}]\d*)?([eE][-+]?\d\d?)?")
+    example = f"1234{point}5"
 
     def read(line, name, cell):
         if not shape.fullmatch(cell):
-            raise BadFile(f"line {line}: {name} is {cell!r}, not a number like 1234{point}5")
+            raise BadFile(f"line {line}: {name} is {cell!r}. Write it like {example}")
         return float(re.sub(gap, "", cell).replace(point, "."))
 
     return read
@@ -47,7 +53,7 @@ def time_readings(line, cell):
     if re.fullmatch(r"\d+([.,]\d+)?", cell):  # Unix time, or a spreadsheet's day count
         return [[float(cell.replace(",", "."))]] * 2
     if not re.match(r"\d+[-/.]\d+[-/.]\d+", cell):
-        raise BadFile(f"line {line}: time is {cell!r}, not a time like 2025-01-31 16:00")
+        raise BadFile(f"line {line}: time is {cell!r}. Write it like 2025-01-31 16:00")
     a, b, c, *clock = parts
     if clock and cell.upper().endswith(("AM", "PM")):
         clock[0] = clock[0] % 12 + (12 if cell.upper().endswith("PM") else 0)
@@ -95,6 +101,8 @@ def main():
     except (BadFile, OSError, csv.Error) as error:
         sys.exit(f"Cannot use {path}: {getattr(error, 'strerror', error)}.")
     table = {"time": candles.time, "close": candles.close, **indicators(candles)}
+    if hasattr(signal, "SIGPIPE"):  # End quietly when piped into head.
+        signal.signal(signal.SIGPIPE, signal.SIG_DFL)
     writer = csv.writer(sys.stdout, lineterminator="\n")
     writer.writerow(table)
     writer.writerows(zip(*table.values()))

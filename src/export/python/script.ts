@@ -14,7 +14,7 @@ import { BUILDING_BLOCKS, PYTHON_FORMULAS } from './functions';
 import { READER } from './reader';
 
 /** One column of the script's table. */
-export interface PythonColumn {
+interface PythonColumn {
   name: string;
   formula: keyof typeof PYTHON_FORMULAS;
   args: number[];
@@ -116,6 +116,7 @@ ${preface(run)}
 import argparse
 import csv
 ${usesMath ? 'import math\n' : ''}import re
+import signal
 import sys
 from collections import namedtuple
 
