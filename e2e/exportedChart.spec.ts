@@ -63,6 +63,29 @@ test('shows the run with no request, and its name stays text', async ({ page }) 
   expect(requests).toEqual([page.url()]);
 });
 
+test.describe(() => {
+  // At this density a line has pixels of its pure colour.
+  test.use({ deviceScaleFactor: 3 });
+
+  test('paints the closes, the overlays and both kinds of marker', async ({ page }) => {
+    await openChart(page);
+    await button(page, 'Next trade').click();
+    const painted = await page
+      .locator('canvas')
+      .first()
+      .evaluate((canvas) => {
+        const pixels = new DataView(
+          canvas.getContext('2d').getImageData(0, 0, canvas.width, canvas.height).data.buffer,
+        );
+        const colors = new Set(Array.from({ length: pixels.byteLength / 4 }, (_, i) => pixels.getUint32(4 * i)));
+        return Array.from(colors, (color) => `#${color.toString(16).padStart(8, '0')}`);
+      });
+    const { colors, series } = usual.theme;
+    for (const color of [colors.strong, colors.buy, colors.sell, series[0], series[1]])
+      expect(painted).toContain(`${color}ff`);
+  });
+});
+
 test('offers its candles, warm-up included', async ({ page }) => {
   await openChart(page);
   const [file] = await Promise.all([page.waitForEvent('download'), button(page, 'Download candles').click()]);

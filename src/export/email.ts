@@ -13,7 +13,7 @@ import { pythonScript } from './python/script';
 import { tradeCsv } from './tradeCsv';
 import { fileName, summaryOf } from './wording';
 
-export interface EmailContents {
+interface EmailContents {
   run: Run;
   trades: TradeLog;
   /** Null leaves out the chart, which is the one file that needs candles. */
@@ -21,7 +21,7 @@ export interface EmailContents {
   theme: Theme;
 }
 
-export interface EmailControls extends Pick<StepOptions, 'signal'> {
+interface EmailControls extends Pick<StepOptions, 'signal'> {
   report?(stage: string, done: number): void;
 }
 

@@ -16,7 +16,7 @@ import { createView } from './chartView';
 const data = unpackChartData(element('data').textContent);
 const period = sliceCandles(data.market.candles, data.market.start, data.market.end);
 const { time } = period;
-const view = createView(time);
+const view = createView(time, data.stepMs);
 
 function showCandle() {
   const showTime = addReading(element('candle'), '');

@@ -11,6 +11,7 @@ import { token } from './chartDom';
 /** The price axis turns logarithmic when the prices in view span more than this many times. */
 const LOG_FROM_RATIO = 5;
 const HEADROOM = 0.07;
+const HALF_LABEL_PIXELS = 18;
 const CUSTOM_SCALE = 100 as uPlot.Scale.Distr;
 
 const axisStyle = (): uPlot.Axis => ({
@@ -34,7 +35,8 @@ export function timeAxis(isLabelled: boolean): uPlot.Axis {
       scaleUtc([min, max], [0, 1])
         .ticks(plot.width / 110)
         .map(Number),
-    values: (_plot, times) => times.map((time) => (isLabelled ? timeLabel(time) : '')),
+    values: (plot, times) =>
+      times.map((time) => (isLabelled && plot.valToPos(time, 'x') > HALF_LABEL_PIXELS ? timeLabel(time) : '')),
   };
 }
 
@@ -45,13 +47,13 @@ export function valueAxis(pane: Pane, onLog?: (isLog: boolean) => void): { scale
   const bwd = (value: number) => (isLog ? Math.exp(value) : value);
 
   function range(plot: uPlot, least: number | null, most: number | null): uPlot.Range.MinMax {
-    const { min: lowestClose = 0, max: highestClose = 0 } = plot.series[1];
+    const { min: lowestClose = 0, max: highestClose = 0 } = plot.series[plot.series.length - 1];
     isLog = onLog !== undefined && highestClose > LOG_FROM_RATIO * lowestClose;
     onLog?.(isLog);
     // A lower band can fall to zero and beyond, where a logarithm cannot follow.
     const floor = isLog ? Math.max(least ?? 0, lowestClose / 2) : (least ?? 0);
     const [low, high] = [Math.min(floor, ...pane.alwaysShown), Math.max(most ?? 0, ...pane.alwaysShown)].map(fwd);
-    const room = HEADROOM * (high - low) || 1;
+    const room = HEADROOM * (high - low || Math.abs(high)) || 1;
     return [bwd(low - room), bwd(high + room)];
   }
 
@@ -70,7 +72,7 @@ export function valueAxis(pane: Pane, onLog?: (isLog: boolean) => void): { scale
     axis: {
       ...axisStyle(),
       side: 1,
-      size: 58,
+      size: 62,
       splits,
       filter: (_plot, ticks) => ticks,
       values: (_plot, ticks) => ticks.map(label),

@@ -19,7 +19,7 @@ const NO_LISTENERS = Object.fromEntries(
 );
 
 function seriesOf({ color, style }: Line, width: number): uPlot.Series {
-  const plain = { stroke: color, width, points: { show: false } };
+  const plain = { stroke: color, width, points: { show: (plot: uPlot) => plot.data[0].length === 1 } };
   if (style === 'area') return { ...plain, fill: `${color}22`, fillTo: 0 };
   if (style === 'bars') {
     const [bars, outline] = [uPlot.paths.bars?.(), uPlot.paths.linear?.()];
@@ -73,7 +73,9 @@ export function mountPane(pane: Pane, { parent, time, view, isLast, tradeHooks }
     width: parent.clientWidth,
     height: isPrice ? Math.round(240 + parent.clientWidth / 7) : PANE_HEIGHT + (isLast ? 30 : 0),
   });
-  const seriesAt = (line: Line) => pane.lines.indexOf(line) + 1;
+  // The close goes last, so that no overlay covers it.
+  const drawOrder = isPrice ? [...pane.lines].reverse() : pane.lines;
+  const seriesAt = (line: Line) => drawOrder.indexOf(line) + 1;
   // uPlot fills only where the first line is the higher, and the two edges of a cloud change places.
   const bands = pane.bands.flatMap(([a, b]): uPlot.Band[] => [
     { series: [seriesAt(a), seriesAt(b)], fill: `${a.color}1a` },
@@ -90,11 +92,11 @@ export function mountPane(pane: Pane, { parent, time, view, isLast, tradeHooks }
       cursor: { y: isPrice, bind: NO_LISTENERS, points: { size: 6 } },
       scales: { x: { time: false }, y: scale },
       axes: [timeAxis(isPrice || isLast), axis],
-      series: [{}, ...pane.lines.map((line, index) => seriesOf(line, index === 0 ? 1.25 : 1))],
+      series: [{}, ...drawOrder.map((line) => seriesOf(line, line === pane.lines[0] ? 1.25 : 1))],
       bands,
       hooks: tradeHooks ?? { drawAxes: [(drawn) => drawLevels(drawn, pane.levels)] },
     },
-    [time, ...pane.lines.map(withGaps)],
+    [time, ...drawOrder.map(withGaps)],
     box,
   );
 

@@ -13,46 +13,52 @@ import { element, token } from './chartDom';
 const CARET_PIXELS = 10;
 const THINNEST_TINT_PIXELS = 2;
 
+/** Draws on the plot, given where on it each candle lies. */
+type Layer = (plot: uPlot, xOf: (candle: number) => number) => void;
+
 /** A tint under the lines for each trade, and a caret at each fill. Carets that would overlap are drawn once. */
 export function tradeHooks({ market, fills: { entries, exits } }: ChartData): uPlot.Hooks.Arrays {
-  const xOf = (plot: uPlot, candle: number) =>
-    plot.valToPos(market.candles.time[Math.min(candle, market.end - 1)], 'x', true);
   const sales = exits.filter((exit) => exit < market.end).sort();
 
-  const withinPlot = (draw: (plot: uPlot) => void) => (plot: uPlot) => {
+  const withinPlot = (draw: Layer) => (plot: uPlot) => {
     const { ctx, bbox } = plot;
+    const { min = 0, max = 1 } = plot.scales.x;
+    const pixelsPerMs = bbox.width / (max - min);
     ctx.save();
     ctx.beginPath();
     ctx.rect(bbox.left, bbox.top, bbox.width, bbox.height);
     ctx.clip();
-    draw(plot);
+    draw(plot, (candle) => bbox.left + (market.candles.time[Math.min(candle, market.end - 1)] - min) * pixelsPerMs);
     ctx.restore();
   };
 
-  function drawTints(plot: uPlot) {
+  const drawTints: Layer = (plot, xOf) => {
+    const thinnest = THINNEST_TINT_PIXELS * devicePixelRatio;
     const [gain, loss] = [`${token('accent')}12`, `${token('loss')}12`];
     entries.forEach((entry, k) => {
-      const [left, right] = [xOf(plot, entry), xOf(plot, exits[k])];
-      if (right - left < THINNEST_TINT_PIXELS * devicePixelRatio || right < 0 || left > plot.bbox.width) return;
+      const [left, right] = [xOf(entry), xOf(exits[k])];
+      if (right - left < thinnest || right < 0 || left > plot.bbox.width) return;
       plot.ctx.fillStyle = fillPrice(market, exits[k]) > fillPrice(market, entry) ? gain : loss;
       plot.ctx.fillRect(left, plot.bbox.top, right - left, plot.bbox.height);
     });
-  }
-
-  const drawCarets = (candles: Int32Array, color: string, direction: 1 | -1) => (plot: uPlot) => {
-    const size = CARET_PIXELS * devicePixelRatio;
-    let outline = '';
-    let freeFrom = 0;
-    for (const candle of candles) {
-      const x = xOf(plot, candle);
-      if (x < freeFrom || x > plot.bbox.width) continue;
-      freeFrom = x + size;
-      outline += `M${x} ${plot.valToPos(fillPrice(market, candle), 'y', true)}l${0.6 * size} ${direction * size}h${-1.2 * size}z`;
-    }
-    Object.assign(plot.ctx, { fillStyle: token(color), strokeStyle: token('background'), lineWidth: size / 5 });
-    plot.ctx.stroke(new Path2D(outline));
-    plot.ctx.fill(new Path2D(outline));
   };
+
+  const drawCarets =
+    (candles: Int32Array, color: string, direction: 1 | -1): Layer =>
+    (plot, xOf) => {
+      const size = CARET_PIXELS * devicePixelRatio;
+      let outline = '';
+      let freeFrom = 0;
+      for (const candle of candles) {
+        const x = xOf(candle);
+        if (x < freeFrom || x > plot.bbox.width) continue;
+        freeFrom = x + size;
+        outline += `M${x} ${plot.valToPos(fillPrice(market, candle), 'y', true)}l${0.6 * size} ${direction * size}h${-1.2 * size}z`;
+      }
+      Object.assign(plot.ctx, { fillStyle: token(color), strokeStyle: token('background'), lineWidth: size / 5 });
+      plot.ctx.stroke(new Path2D(outline));
+      plot.ctx.fill(new Path2D(outline));
+    };
 
   return {
     drawAxes: [withinPlot(drawTints)],

@@ -9,9 +9,8 @@ const clamp = (value: number, least: number, most: number) => Math.min(most, Mat
 export type View = ReturnType<typeof createView>;
 
 /** The stretch of time that the exported chart shows, and the candle under its crosshair. */
-export function createView(time: Float64Array) {
+export function createView(time: Float64Array, stepMs: number) {
   const lastIndex = time.length - 1;
-  const stepMs = lastIndex > 0 ? (time[lastIndex] - time[0]) / lastIndex : 1000;
   const whole = { min: time[0] - stepMs / 2, max: time[lastIndex] + stepMs / 2 };
   const $range = atom(whole);
   const $cursor = atom<number | null>(null);

@@ -6,6 +6,7 @@ import type { Run } from '../../storage/run';
 
 import { describeCondition, plotsOf } from '../../engine/conditions';
 import { allRows, SIDES } from '../../engine/strategy';
+import { TIMEFRAMES } from '../../engine/timeframes';
 import { USD } from '../../format/money';
 import { formatCount, formatNumber } from '../../format/numbers';
 import { originWarning } from '../../format/overfit';
@@ -68,7 +69,7 @@ function candles({ start, end }: Market): string {
   return `<section class="live" hidden>
 <h2>Check it yourself</h2>
 <div class="tools">
-<p>All ${formatCount(end - start, 'candle')} and ${formatNumber(start)} of warm-up, as a CSV for the Python file that came with this chart.</p>
+<p>The ${formatCount(end - start, 'candle')} tested and ${formatNumber(start)} of warm-up, as a CSV for the Python file that came with this chart.</p>
 <button id="download">Download candles</button>
 </div>
 </section>`;
@@ -82,8 +83,9 @@ const DISCLAIMER_HTML = `<footer>
 
 /** The whole period as one web page that needs no other file. */
 export function* chartHtml(run: Run, trades: TradeLog, market: Market, theme: Theme): Steps<string[]> {
-  const { sizingMode, sizingValue, sell } = run.strategy;
+  const { sizingMode, sizingValue, sell, timeframe } = run.strategy;
   const facts = {
+    stepMs: TIMEFRAMES[timeframe].stepMs,
     plots: plotsOf(allRows(run.strategy)),
     sizing: { sizingMode, sizingValue },
     exitReasons: sell.map(describeCondition),

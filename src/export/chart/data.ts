@@ -10,7 +10,8 @@ import type { Sizing } from '../../engine/strategy';
 import { firstAtOrAfter } from '../../engine/candles';
 import { createMarket } from '../../engine/market';
 
-export interface ChartFacts {
+interface ChartFacts {
+  stepMs: number;
   plots: Plot[];
   sizing: Sizing;
   /** Each sell row in words. */

@@ -45,7 +45,7 @@ button:disabled { opacity: 0.4; cursor: default; }
 .readout b { font-weight: 400; }
 .pane ~ .pane { padding-top: 6px; border-top: 1px solid var(--divider); }
 #panes .u-cursor-x, #panes .u-cursor-y { border-color: var(--muted); }
-#trade { min-height: 60px; font-size: 12px; line-height: 18px; }
+#trade { min-height: 60px; padding-bottom: 6px; font-size: 12px; line-height: 18px; }
 
 @media (min-width: 700px) {
   main > * { padding: 20px 24px; }

@@ -12,7 +12,7 @@ import { PeriodError } from '../../prices/loadPrices';
 import { PriceSourceError } from '../../prices/source';
 import { whyItFailed } from './whyItFailed';
 
-export type EmailStatus =
+type EmailStatus =
   | { state: 'working'; label: string; progress: number }
   | { state: 'failed' | 'noAccount'; title: string; message: string; offers: TaskOffer[] }
   | { state: 'done' };
