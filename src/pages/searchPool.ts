@@ -3,8 +3,8 @@ import type { SearchWorkers } from '../optimizer/workers';
 
 import { BATCH_SIZE, dealStretches } from '../optimizer/stretches';
 
-/** Each worker has the candles and a cache of its own, and together they must stay under 400 MB. */
-const MOST_WORKERS = 4;
+/** Each worker has the candles and a cache of its own, and a fourth would take them past 400 MB together. */
+const MOST_WORKERS = 3;
 
 /** One core is left for the screen. iOS before 15.4 does not say how many there are. */
 function countWorkers(combinations: number): number {
