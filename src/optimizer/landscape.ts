@@ -52,8 +52,7 @@ export function judgeNeighbours(row: SearchRow, neighbours: readonly SearchRow[]
   if (count < 2) return verdict('Too few neighbours to judge', 'Under two of the settings next to it were tested.');
   const profitable = neighbours.filter(madeMoney).length;
   const mean = neighbours.reduce((sum, { metrics }) => sum + metrics.totalPnl, 0) / count;
-  const share = profitable === count ? 'All' : `${formatNumber(profitable)} of`;
-  const facts = `${share} ${formatNumber(count)} next to it made money. They average ${money.pnl(mean, 'brief')}.`;
+  const facts = `${formatNumber(profitable)} of ${formatNumber(count)} next to it made money. They average ${money.pnl(mean, 'brief')}.`;
   if (!madeMoney(row)) return verdict('It made no money', facts);
   return profitable >= PLATEAU.profitable * count && mean >= PLATEAU.kept * row.metrics.totalPnl
     ? verdict('Its neighbours also did well, on these prices', facts, true)

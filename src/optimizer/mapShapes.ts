@@ -14,7 +14,8 @@ export interface Size {
 /** Cells of one shade are drawn as one path, so that 3,000 of them are a few dozen native views. */
 export const SHADES = 12;
 
-const SMALLEST_SIGNED_CELL = 9;
+/** A smaller cell has no room for a sign, and its outline is drawn this large. */
+const LEGIBLE_CELL = 8;
 
 const round = (value: number) => Math.round(value * 100) / 100;
 
@@ -31,7 +32,7 @@ export function heatShapes(cells: Cells, winner: SearchRow, size: Size) {
   /** By shade, from −SHADES for the largest loss to SHADES for a gain of that size. */
   const shades = new Map<number, string>();
   let minusSigns = '';
-  let outline = { x: 0, y: 0, width, height };
+  const outline = { x: 0, y: 0, width: Math.max(width, LEGIBLE_CELL), height: Math.max(height, LEGIBLE_CELL) };
   cells.forEach((line, down) =>
     line.forEach((cell, across) => {
       if (!cell) return;
@@ -39,10 +40,12 @@ export function heatShapes(cells: Cells, winner: SearchRow, size: Size) {
       const sign = +madeMoney(cell) - +lostMoney(cell);
       const shade = sign && sign * Math.ceil((Math.abs(cell.metrics.totalPnl) / largest) * SHADES);
       shades.set(shade, `${shades.get(shade) ?? ''}M${x} ${y}h${width}v${height}h${-width}z`);
-      if (sign < 0 && Math.min(width, height) >= SMALLEST_SIGNED_CELL) {
+      if (sign < 0 && Math.min(width, height) >= LEGIBLE_CELL) {
         minusSigns += `M${round(x + width / 2 - 2.5)} ${round(y + height / 2)}h5`;
       }
-      if (cell === winner) outline = { x, y, width, height };
+      if (cell !== winner) return;
+      outline.x = x - (outline.width - width) / 2;
+      outline.y = y - (outline.height - height) / 2;
     }),
   );
   return { shades: Array.from(shades), minusSigns, outline };

@@ -1,4 +1,5 @@
 import type { SearchRow } from '../engine/search/search';
+import type { Clash } from './clashes';
 import type { SearchOutcome } from './outcome';
 
 import { ENOUGH_TRADES } from '../engine/advice';
@@ -30,11 +31,14 @@ export function formatCoverage({ results, order }: SearchOutcome): string | null
   return `Cancelled after ${formatNumber(results.length)} of ${formatCount(order.length, 'combination')} (${percent || 'under 1'}%)`;
 }
 
+export function formatClashes(clashes: readonly Clash[]): string {
+  return Array.from(new Set(clashes.map(({ message }) => message))).join(' ');
+}
+
 /** Which combinations were left out, and why; null if none was. */
 export function formatSkipped({ strategy, grid, order }: SearchOutcome): string | null {
   if (order.length === grid.size) return null;
-  const reasons = new Set(clashesIn(strategy, grid).map(({ message }) => message));
-  return `Skipped ${formatNumber(grid.size - order.length)} of ${formatNumber(grid.size)}: ${[...reasons].join(' ')}`;
+  return `Skipped ${formatNumber(grid.size - order.length)} of ${formatNumber(grid.size)}: ${formatClashes(clashesIn(strategy, grid))}`;
 }
 
 /** What a search's figures were measured on. */

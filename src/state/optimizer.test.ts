@@ -119,7 +119,7 @@ test('a grid whose combinations each break a different order is refused before a
   });
 });
 
-test('a busy price source can be retried', async () => {
+test('a busy price source can be retried, until the rule changes', async () => {
   let fault = 'error';
   const { search, optimizer, onDone } = await open({
     prices: withFaults(
@@ -128,6 +128,10 @@ test('a busy price source can be retried', async () => {
     ),
   });
   expect(await search(EMA)).toBeNull();
+  optimizer.dropStaleFailure(PRESETS[1].strategy);
+  expect(optimizer.task.$status.get().state).toBe('idle');
+  await search(EMA);
+  optimizer.dropStaleFailure(EMA.strategy);
   fault = 'none';
   optimizer.task.$status.get().offers[0].run();
   await vi.waitFor(() => expect(onDone).toHaveBeenCalledOnce(), { timeout: 30_000 });

@@ -1,7 +1,9 @@
 import type { SearchRow } from '../engine/search/search';
+import type { Strategy } from '../engine/strategy';
 import type { SearchOutcome, SearchPlan } from '../optimizer/outcome';
 import type { Tally } from '../optimizer/progress';
 import type { RangeEntry } from '../optimizer/rangeEntry';
+import type { SetupChoices } from '../optimizer/setup';
 import type { LoadedPrices } from '../prices/loadPrices';
 import type { Services } from '../services';
 import type { Run } from '../storage/run';
@@ -21,6 +23,7 @@ import { ruleOfRow } from '../optimizer/outcome';
 import { createTally } from '../optimizer/progress';
 import { runSearch } from '../optimizer/runSearch';
 import { NO_CHOICES, NOTHING_VALID, readSetup, withSetupKept } from '../optimizer/setup';
+import { formatClashes } from '../optimizer/wording';
 import { requestFor } from '../prices/loadPrices';
 
 export interface SearchProgress extends Tally {
@@ -38,6 +41,7 @@ export function createOptimizer({ workers }: Services, runner: Runner, createTas
   const $progress = atom<SearchProgress | null>(null);
   const $outcome = atom<SearchOutcome | null>(null);
   const $isSaving = atom(false);
+  let ordered: { strategy: Strategy; choices: SetupChoices } | undefined;
 
   async function search(plan: SearchPlan, prices: LoadedPrices, signal: AbortSignal): Promise<SearchOutcome> {
     const { strategy, grid, order } = plan;
@@ -77,15 +81,21 @@ export function createOptimizer({ workers }: Services, runner: Runner, createTas
       $choices.setKey('entries', { ...$choices.get().entries, [slot]: entry }),
     setLink: (slot: string, isOn: boolean) => $choices.setKey('links', { ...$choices.get().links, [slot]: isOn }),
 
+    /** Retry would search the rule and ranges as they were when it failed, so a change to either puts the failure away. */
+    dropStaleFailure(strategy: Strategy) {
+      const isStale = strategy !== ordered?.strategy || $choices.get() !== ordered.choices;
+      if (isStale && task.$status.get().state === 'failed') task.reset();
+    },
+
     /** Searches the chosen ranges. If it is cancelled before any result, the last results stay and `onDone` is not called. */
     async start({ strategy, origin }: RunOrder, onDone: () => void) {
       const setup = readSetup(strategy, $choices.get());
       if (setup.obstacle || $progress.get() || task.$status.get().state === 'working') return;
+      $choices.set(withSetupKept($choices.get(), setup));
+      ordered = { strategy, choices: $choices.get() };
       const grid = createGrid(setup.ranges);
       const order = visitOrder(strategy, grid);
-      if (order.length === 0)
-        return task.refuse(NOTHING_VALID, setup.clashes.map(({ message }) => message).join(' '), []);
-      $choices.set(withSetupKept($choices.get(), setup));
+      if (order.length === 0) return task.refuse(NOTHING_VALID, formatClashes(setup.clashes), []);
       const plan = { strategy, earlier: originIn(strategy, origin), grid, axes: axesOf(strategy, grid), order };
       await task.start(requestFor(strategy), async (prices, { signal }) => {
         const outcome = await search(plan, prices, signal).finally(() => $progress.set(null));

@@ -28,7 +28,7 @@ interface MapFrameProps extends Omit<MapProps, 'winner'> {
   children: ReactNode;
 }
 
-const TOP = 2;
+const TOP = 5;
 const FOOT = 20;
 const DIGIT_WIDTH = 7;
 

@@ -39,7 +39,7 @@ export const MapSection = memo(function MapSection({ axes, landscape, winner, on
   const held = axes.filter((axis) => !shown.includes(axis));
   const legend = [
     `From ${money.pnl(low, 'brief')} to ${money.pnl(high, 'brief')}${held.length > 0 ? `, with ${formatSetting(held, winner.params)}` : ''}.`,
-    `The top row is ${down ? 'outlined' : 'ringed'}.`,
+    `#1 is ${down ? 'outlined' : 'ringed'}.`,
     ...(cells.some((line) => line.includes(undefined)) ? ['Gaps were not tested.'] : []),
   ].join(' ');
   const subject = `${down ? 'Heat map' : 'Line'} of P/L by ${shown.map(({ name }) => name).join(' and ')}`;

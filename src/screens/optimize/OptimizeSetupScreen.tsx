@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { SIDES } from '../../engine/strategy';
 import { formatCount } from '../../format/numbers';
 import { formatPeriod } from '../../format/rule';
+import { formatList } from '../../format/text';
 import { readSetup } from '../../optimizer/setup';
 import { useApp } from '../../state/context';
 import { Caption } from '../../ui/Caption';
@@ -28,11 +29,11 @@ export function OptimizeSetupScreen() {
   const period = strategy.period === 'custom' ? 'Custom dates' : formatPeriod(strategy);
   return (
     <Screen title="Optimize" pushed aside={<Text variant="small">{`${strategy.timeframe} · ${period}`}</Text>}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.form}>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={layout.page}>
         {last && (
           <Row
             title="Results of the last search"
-            detail={`${formatCount(last.results.length, 'combination')} of ${last.axes.map(({ name }) => name).join(', ')}`}
+            detail={`${formatCount(last.results.length, 'combination')} of ${formatList(last.axes.map(({ name }) => name))}`}
             chevron
             onPress={() => navigator.navigate('OptimizeResults')}
           />
@@ -50,11 +51,7 @@ export function OptimizeSetupScreen() {
               {setup.cards
                 .filter(({ row }) => row.side === side)
                 .map((card) => (
-                  <RangeCard
-                    key={card.row.id}
-                    card={card}
-                    clashes={setup.clashes.filter(({ rowId }) => rowId === card.row.id)}
-                  />
+                  <RangeCard key={card.row.id} card={card} clashes={setup.clashes} />
                 ))}
             </View>
           </View>
@@ -66,7 +63,6 @@ export function OptimizeSetupScreen() {
 }
 
 const styles = StyleSheet.create({
-  form: { paddingBottom: GUTTER },
   intro: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER, paddingRight: 4, paddingTop: 12 },
   cards: { gap: 10 },
 });

@@ -28,7 +28,7 @@ function HeldOut({ overfit, axes }: { overfit: Overfit; axes: readonly Axis[] })
         topic="heldOut"
         about="the held-out test"
       />
-      <View style={styles.stats}>
+      <View style={[layout.spread, layout.inset]}>
         <InfoStat topic="heldOut" label="In the last 30%" {...amount(heldOutPnl)} />
         <InfoStat topic="heldOut" label="Ahead of" value={`${formatPercent(heldOutStanding)} of settings`} />
         <InfoStat topic="buyHoldPnl" label="Buy and hold" {...amount(heldOutBuyHoldPnl)} />
@@ -66,12 +66,5 @@ export function OverfitSection({ outcome: { overfit, axes, earlier } }: { outcom
 }
 
 const styles = StyleSheet.create({
-  stats: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: 8,
-    paddingHorizontal: GUTTER,
-  },
   note: { paddingHorizontal: GUTTER, marginTop: 6 },
 });

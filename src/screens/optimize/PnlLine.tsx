@@ -39,7 +39,14 @@ export function PnlLine({ winner, ...frame }: MapProps) {
           strokeDasharray={pnl === 0 ? '3 3' : undefined}
         />
       ))}
-      <Path d={path} fill="none" stroke={colors.buy} strokeWidth={2} strokeLinecap="round" strokeLinejoin="round" />
+      <Path
+        d={path}
+        fill="none"
+        stroke={colors.strong}
+        strokeWidth={1.5}
+        strokeLinecap="round"
+        strokeLinejoin="round"
+      />
       <Circle {...ring} r={5} fill={colors.background} stroke={colors.strong} strokeWidth={2} />
     </MapFrame>
   );

@@ -4,6 +4,7 @@ import type { SetupCard } from '../../optimizer/setup';
 import { View } from 'react-native';
 
 import { CONDITIONS } from '../../engine/conditions';
+import { formatList } from '../../format/text';
 import { useApp } from '../../state/context';
 import { layout } from '../../ui/Frame';
 import { Text } from '../../ui/Text';
@@ -17,10 +18,9 @@ export function RangeCard({ card: { row, link, fields }, clashes }: { card: Setu
   const styles = useStyles();
   const { setLink } = useApp().optimizer;
   const { label, params } = CONDITIONS[row.type];
-  const shared = link?.names
-    .map((name) => params[name].label)
-    .join(', ')
-    .replace(/, (?=[^,]*$)/, ' and ');
+  const messagesOf = (id: string) => clashes.filter(({ rowId }) => rowId === id).map(({ message }) => message);
+  const saidAbove = link?.isOn ? messagesOf(link.buy.id) : [];
+  const own = clashes.filter(({ rowId, message }) => rowId === row.id && !saidAbove.includes(message));
   return (
     <View role="group" aria-label={label} style={[styles.card, styles[row.side]]}>
       <View style={layout.row}>
@@ -33,7 +33,7 @@ export function RangeCard({ card: { row, link, fields }, clashes }: { card: Setu
         <CheckRow
           label={`Move with ${CONDITIONS[link.buy.type].label}`}
           name={`Move ${label} with ${CONDITIONS[link.buy.type].label}`}
-          detail={`A range for ${shared} on the buy side also applies here.`}
+          detail={`A range for ${formatList(link.names.map((name) => params[name].label))} on the buy side also applies here.`}
           isChecked={link.isOn}
           onChange={(isOn) => setLink(link.slot, isOn)}
         />
@@ -41,7 +41,7 @@ export function RangeCard({ card: { row, link, fields }, clashes }: { card: Setu
       {fields.map((field) => (
         <RangeField key={field.slot} field={field} />
       ))}
-      {clashes.map(({ message, isTotal }) => (
+      {own.map(({ message, isTotal }) => (
         <Text
           key={message}
           role="alert"

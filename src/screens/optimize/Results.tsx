@@ -76,7 +76,7 @@ export function Results({ outcome }: { outcome: SearchOutcome }) {
               <InfoButton topic="score" about="the score" />
             </View>
             {hiddenNote !== null && (
-              <Text role="status" variant="small" color="body" style={styles.inset}>
+              <Text role="status" variant="small" color="body" style={layout.inset}>
                 {hiddenNote}
               </Text>
             )}
@@ -97,6 +97,5 @@ export function Results({ outcome }: { outcome: SearchOutcome }) {
 }
 
 const styles = StyleSheet.create({
-  inset: { paddingHorizontal: GUTTER },
   filters: { flexDirection: 'row', alignItems: 'center', columnGap: 2, marginTop: 6, paddingLeft: GUTTER },
 });

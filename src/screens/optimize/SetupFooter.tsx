@@ -35,15 +35,11 @@ function useShowResults() {
 export function SetupFooter({ setup }: { setup: Setup }) {
   const styles = useStyles();
   const { draft, optimizer } = useApp();
-  const { task } = optimizer;
   const progress = useStore(optimizer.$progress);
   const showResults = useShowResults();
   const { combinations, obstacle } = setup;
 
-  // Retry would search the rule and ranges as they were when it failed, so a change puts the failure away.
-  useEffect(() => {
-    if (task.$status.get().state === 'failed') task.reset();
-  }, [task, setup]);
+  useEffect(() => optimizer.dropStaleFailure(draft.$draft.get().strategy), [optimizer, draft, setup]);
 
   function start() {
     Keyboard.dismiss();
@@ -55,7 +51,7 @@ export function SetupFooter({ setup }: { setup: Setup }) {
       {progress ? (
         <SearchStatus progress={progress} />
       ) : (
-        <TaskStatus task={task}>
+        <TaskStatus task={optimizer.task}>
           <View style={styles.controls}>
             <View role="status" aria-live="polite" style={layout.fill}>
               <Text variant="title" color={obstacle && combinations !== null ? 'loss' : 'strong'} figures>

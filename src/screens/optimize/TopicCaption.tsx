@@ -20,7 +20,7 @@ export function TopicCaption({
 }) {
   return (
     <View style={styles.caption}>
-      <View style={[layout.fill, layout.spread]}>
+      <View style={[layout.fill, layout.spread, styles.words]}>
         <Text role="heading" variant="caption" style={layout.shrink}>
           {title}
         </Text>
@@ -35,4 +35,7 @@ export function TopicCaption({
   );
 }
 
-const styles = StyleSheet.create({ caption: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER } });
+const styles = StyleSheet.create({
+  caption: { flexDirection: 'row', alignItems: 'center', paddingLeft: GUTTER },
+  words: { paddingVertical: 10 },
+});
