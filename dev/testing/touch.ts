@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 
 import { setTimeout as delay } from 'node:timers/promises';
 
-export interface Point {
+interface Point {
   x: number;
   y: number;
 }

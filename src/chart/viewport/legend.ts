@@ -13,7 +13,7 @@ export interface LegendEntry {
   read(data: ChartData, candle: number): number;
 }
 
-export const CANDLE_ENTRIES: LegendEntry[] = (['open', 'high', 'low', 'close'] as const).map((column) => ({
+const CANDLE_ENTRIES: LegendEntry[] = (['open', 'high', 'low', 'close'] as const).map((column) => ({
   label: column[0].toUpperCase(),
   read: ({ market }, candle) => market.candles[column][candle],
 }));

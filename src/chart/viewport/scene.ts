@@ -10,7 +10,7 @@ import { bucketsOf } from './thin';
 import { candleTicks } from './timeTicks';
 import { stripAround, xOfCandle } from './viewport';
 
-export interface SceneOptions {
+interface SceneOptions {
   /** The width of the viewport, in points. */
   width: number;
   /** One for each pane. */
