@@ -7,16 +7,19 @@ import { sliceEnd, SLICES } from '../../engine/search/trial';
 import { randomWalk } from './prices';
 import { exampleRule } from './rules';
 
-/** One of the walks, about half of them, on which the early leader goes on to lose. */
-const SEED = 4;
+/** A walk with the outcome that luck gives on average: the early winner goes on to be middling. */
+const SEED = 1;
 const POINTS_A_SLICE = 4;
 
 const RANGES = [
   { param: 'buy1.count', min: 1, max: 4, step: 1 },
-  { param: 'sell1.count', min: 2, max: 10, step: 2 },
+  { param: 'sell1.count', min: 2, max: 8, step: 2 },
 ];
 
-/** A search on prices with no pattern in them: every setting's cumulative P/L, and how the early leader went on. */
+/**
+ * A search on prices with no pattern in them. `early` and `late` hold every setting's cumulative P/L in that part of
+ * the period, counted from its start. The early winner comes first in both.
+ */
 export function luckySearch() {
   const market = randomWalk(SEED, 1000);
   const rule = exampleRule({ dipStreak: {} }, { barsHeld: {} });
@@ -25,20 +28,15 @@ export function luckySearch() {
     { length: SLICES * POINTS_A_SLICE + 1 },
     (_, k) => sliceEnd(market, k / POINTS_A_SLICE) - 1,
   );
+  const picked = TRAINING_SLICES * POINTS_A_SLICE;
   const curves = Array.from({ length: grid.size }, (_, index) => {
     const holdings = holdingsOf(market, simulate(market, withValues(rule, grid.paramsOf(index))), rule);
     return closes.map((close) => pnlAt(market, holdings, close));
+  }).sort((a, b) => b[picked] - a[picked]);
+  const part = (from: number, to: number) => ({
+    time: closes.slice(from, to + 1).map((close) => market.candles.time[close]),
+    curves: curves.map((curve) => curve.slice(from, to + 1).map((pnl) => pnl - curve[from])),
+    winnerPnl: curves[0][to] - curves[0][from],
   });
-  const picked = TRAINING_SLICES * POINTS_A_SLICE;
-  const [winner, ...others] = curves.sort((a, b) => b[picked] - a[picked]);
-  const time = closes.map((close) => market.candles.time[close]);
-  return {
-    search: { market, rule, ranges: RANGES },
-    time,
-    winner,
-    others,
-    pickedAt: time[picked],
-    pnlBefore: winner[picked],
-    pnlAfter: winner[winner.length - 1] - winner[picked],
-  };
+  return { market, rule, ranges: RANGES, early: part(0, picked), late: part(picked, closes.length - 1) };
 }

@@ -33,7 +33,7 @@ export const TUNING_TERMS = {
   overfit: {
     title: 'Overfitting',
     summary: 'Tuning a rule to accidents of the past.',
-    body: 'Try enough values and some will fit by chance. The more you try, the better the winner looks and the less that means. A run with values from a search always carries this warning. Tuning by hand has the same effect, without the warning.',
+    body: 'Try enough values and some will fit by chance. The more you try, the better the winner looks and the less that means. A run that was saved or applied from a search carries this warning. Tuning by hand has the same effect, without the warning.',
     example:
       'A length of 37 makes $400, while 35 and 39 both lose. Most likely 37 happened to catch one or two moves that will not repeat.',
     related: ['overfitChance', 'heldOut', 'heatMap', 'rerun'],
@@ -76,7 +76,7 @@ export const TUNING_METRICS = {
   heatMap: {
     title: 'Heat map',
     summary: 'A search’s P/L, as a grid of coloured settings.',
-    body: 'Each cell is a pair of values. A broad patch of similar results means that the exact values matter little. One bright cell among poor ones is more likely luck. Even a broad patch describes only this period.',
+    body: 'Each cell is a pair of values. A search of one parameter is drawn as a line instead. A broad patch of similar results means that the exact values matter little. One bright cell among poor ones is more likely luck. Even a broad patch describes only this period.',
     example:
       '20/50 makes $300 and its neighbours make $250 to $320: a patch. 35/80 makes $450 and its neighbours lose: a spike.',
     related: ['optimization', 'overfit', 'overfitChance'],

@@ -19,33 +19,24 @@ const KEY = [
 
 export function LuckySearchPicture() {
   const { colors } = useTheme();
-  const [{ time, winner, others, pickedAt, pnlBefore, pnlAfter }] = useState(luckySearch);
-  const curves = useMemo(
-    () => [
-      ...others.map((values, k): Curve => ({
-        label: `Setting ${k}`,
-        color: colors.muted + FAINT,
-        time,
-        values,
-        style: 'thin',
-      })),
-      { label: KEY[0].label, color: colors.warning, time, values: winner },
-    ],
-    [time, winner, others, colors],
-  );
-  const story = `Up to the dashed line, the best made ${formatExamplePnl(pnlBefore)}. After it, the same setting made ${formatExamplePnl(pnlAfter)}.`;
+  const [{ early, late }] = useState(luckySearch);
+  const lines = useMemo(() => {
+    const winner = { label: KEY[0].label, color: colors.warning };
+    const other = { label: KEY[1].label, color: colors.muted + FAINT, style: 'thin' } as const;
+    return [early, late].flatMap(({ time, curves }) =>
+      curves.map((values, place): Curve => ({ ...(place === 0 ? winner : other), time, values })),
+    );
+  }, [early, late, colors]);
+  const story = `The P/L of ${early.curves.length} settings of one rule, on random prices. The best made ${formatExamplePnl(early.winnerPnl)} up to the dashed line. There all start again from zero, and it is just one of the crowd: ${formatExamplePnl(late.winnerPnl)}.`;
   return (
-    <Figure
-      title="A winner by luck"
-      note={`The P/L of ${curves.length} settings of one rule, on random prices. ${story} It could as easily have gained: its past said nothing.`}
-    >
+    <Figure title="A winner by luck" note={story}>
       <Key entries={KEY} />
       <CurveChart
-        curves={curves}
+        curves={lines}
         height={210}
         format={formatExamplePnl}
-        dividerTime={pickedAt}
-        summary={`Cumulative P/L of ${curves.length} settings. ${story}`}
+        dividerTime={late.time[0]}
+        summary="One line of many climbs highest in the early part, and ends among the others in the late part."
       />
     </Figure>
   );
