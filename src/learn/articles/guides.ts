@@ -9,14 +9,14 @@ import { HELD_OUT_PCT, PICKED_ON_PCT } from '../glossary/tuning';
 export type PictureId = 'candle' | 'stoppedTrade' | 'headline' | 'drawdown' | 'luckySearch' | 'slices';
 
 /** Its parts are shown in this order. */
-export interface GuideSection {
+interface GuideSection {
   heading: string;
   text?: string;
   picture?: PictureId;
   points?: readonly string[];
 }
 
-export interface Guide {
+interface Guide {
   title: string;
   summary: string;
   sections: readonly GuideSection[];

@@ -4,7 +4,7 @@ import type { Category } from '../../learn/glossary/entry';
 
 import { faMagnifyingGlass } from '@fortawesome/free-solid-svg-icons/faMagnifyingGlass';
 import { FlashList } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { listArticles, listGlossary, listMatches } from '../../learn/contents';
@@ -31,7 +31,7 @@ export function LearnScreen() {
   const [query, setQuery] = useState('');
   const [tab, setTab] = useState<(typeof TABS)[number]>('Guides');
   const [category, setCategory] = useState<Category | null>(null);
-  const sought = query.trim();
+  const sought = useDeferredValue(query.trim());
   const rows = useMemo(
     () => (sought ? listMatches(sought) : tab === 'Guides' ? listArticles() : listGlossary(category)),
     [sought, tab, category],

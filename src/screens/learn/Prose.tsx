@@ -28,7 +28,7 @@ export function Paragraph({ lead, text }: { lead?: string; text: string }) {
   );
 }
 
-export function StepNumber({ number }: { number: number }) {
+function StepNumber({ number }: { number: number }) {
   return (
     <View style={useStyles().number}>
       <Text variant="small" weight="bold" color="strong" align="center" figures>
