@@ -19,6 +19,8 @@ const LEGIBLE_CELL = 8;
 
 const round = (value: number) => Math.round(value * 100) / 100;
 
+export const hasGaps = (cells: Cells) => cells.some((line) => line.includes(undefined));
+
 export function pnlSpan(cells: Cells): { low: number; high: number } {
   const pnls = cells.flat().flatMap((cell) => cell?.metrics.totalPnl ?? []);
   return { low: Math.min(...pnls), high: Math.max(...pnls) };

@@ -12,7 +12,7 @@ const SMALL_SEARCH = { candles: 20_000, candlesInAll: 1_500_000 };
 /** Workers that say nothing for this many ticks of a second are given up. */
 export const PATIENCE_TICKS = 10;
 
-export interface SearchControls {
+interface SearchControls {
   signal: AbortSignal;
   /** Hears of trials as they finish. */
   onTrials?(fresh: readonly Trial[]): void;

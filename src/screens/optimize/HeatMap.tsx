@@ -5,7 +5,7 @@ import { useMemo } from 'react';
 import { Path, Rect } from 'react-native-svg';
 
 import { formatValue } from '../../optimizer/axes';
-import { heatShapes, labelledPlaces, SHADES } from '../../optimizer/mapShapes';
+import { hasGaps, heatShapes, labelledPlaces, SHADES } from '../../optimizer/mapShapes';
 import { useTheme } from '../../ui/theme';
 import { endLabels, MapFrame, usePlotSpan } from './MapFrame';
 
@@ -25,6 +25,9 @@ export function HeatMap({ down, winner, ...frame }: MapProps & { down: Axis }) {
   }));
   return (
     <MapFrame {...frame} plot={{ left, width, height }} sideLabels={sideLabels}>
+      {hasGaps(cells) && (
+        <Rect width={width} height={height} fill="none" stroke={colors.pressed} strokeDasharray="3 3" />
+      )}
       {shapes.shades.map(([shade, path]) => (
         <Path
           key={shade}

@@ -6,7 +6,7 @@ import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { formatSetting } from '../../optimizer/axes';
-import { pnlSpan } from '../../optimizer/mapShapes';
+import { hasGaps, pnlSpan } from '../../optimizer/mapShapes';
 import { useMoney } from '../../state/context';
 import { PickerField } from '../../ui/PickerField';
 import { Text } from '../../ui/Text';
@@ -40,7 +40,7 @@ export const MapSection = memo(function MapSection({ axes, landscape, winner, on
   const legend = [
     `From ${money.pnl(low, 'brief')} to ${money.pnl(high, 'brief')}${held.length > 0 ? `, with ${formatSetting(held, winner.params)}` : ''}.`,
     `#1 is ${down ? 'outlined' : 'ringed'}.`,
-    ...(cells.some((line) => line.includes(undefined)) ? ['Gaps were not tested.'] : []),
+    ...(hasGaps(cells) ? ['Gaps were not tested.'] : []),
   ].join(' ');
   const subject = `${down ? 'Heat map' : 'Line'} of P/L by ${shown.map(({ name }) => name).join(' and ')}`;
   const map = { cells, across, winner, summary: `${subject}. ${legend}`, onPick };

@@ -9,7 +9,7 @@ import { formatCount, formatPercent } from '../../format/numbers';
 import { canJudge, overfitVerdict } from '../../format/overfit';
 import { formatSetting } from '../../optimizer/axes';
 import { useMoney } from '../../state/context';
-import { layout } from '../../ui/Frame';
+import { layout, useFrame } from '../../ui/Frame';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import { GUTTER, pnlColor } from '../../ui/theme';
@@ -17,9 +17,14 @@ import { InfoButton, InfoStat } from '../shared/Info';
 import { OverfitGauge } from './OverfitGauge';
 import { TopicCaption } from './TopicCaption';
 
+/** Under this width, the three figures only fit on a line with a shorter one in the middle. */
+const ROOM_FOR_WORDS = 360;
+
 function HeldOut({ overfit, axes }: { overfit: Overfit; axes: readonly Axis[] }) {
   const money = useMoney();
   const { heldOutParams, heldOutPnl, heldOutStanding, heldOutBuyHoldPnl, heldOutFrom } = overfit;
+  const standing = formatPercent(heldOutStanding);
+  const isNarrow = useFrame().width < ROOM_FOR_WORDS;
   const amount = (usd: number) => ({ value: money.pnl(usd, 'brief'), color: pnlColor(usd) });
   return (
     <>
@@ -30,7 +35,12 @@ function HeldOut({ overfit, axes }: { overfit: Overfit; axes: readonly Axis[] })
       />
       <View style={[layout.spread, layout.inset]}>
         <InfoStat topic="heldOut" label="In the last 30%" {...amount(heldOutPnl)} />
-        <InfoStat topic="heldOut" label="Ahead of" value={`${formatPercent(heldOutStanding)} of settings`} />
+        <InfoStat
+          topic="heldOut"
+          {...(isNarrow
+            ? { label: 'Settings beaten', value: standing }
+            : { label: 'Ahead of', value: `${standing} of settings` })}
+        />
         <InfoStat topic="buyHoldPnl" label="Buy and hold" {...amount(heldOutBuyHoldPnl)} />
       </View>
       <Text variant="small" style={styles.note}>

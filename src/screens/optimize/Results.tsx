@@ -97,5 +97,5 @@ export function Results({ outcome }: { outcome: SearchOutcome }) {
 }
 
 const styles = StyleSheet.create({
-  filters: { flexDirection: 'row', alignItems: 'center', columnGap: 2, marginTop: 6, paddingLeft: GUTTER },
+  filters: { flexDirection: 'row', alignItems: 'center', columnGap: 4, marginTop: 6, paddingLeft: GUTTER },
 });
