@@ -1,6 +1,7 @@
 import type { Plugin } from 'vite';
 
 import { createRequire } from 'node:module';
+import { resolve } from 'node:path';
 
 import { transformAsync } from '@babel/core';
 import react from '@vitejs/plugin-react';
@@ -35,6 +36,8 @@ const worklets = (): Plugin => ({
 const generated = (): Plugin => ({
   name: 'generated',
   config: () => generate(),
+  // src/ is outside the root, where Vite would watch only the files that it has served, and lose those that git replaces.
+  configureServer: ({ watcher, config }) => void watcher.add(resolve(config.root, '../src')),
   watchChange: (id) => (id.includes('/src/generated/') ? undefined : generate()),
 });
 

@@ -99,3 +99,19 @@ test('on a full disk the app opens, and a Result shows unsaved and can be saved 
   await expect(page.getByText('Saved to History')).toBeVisible();
   expect(await storedRuns(page)).toHaveLength(1);
 });
+
+test.describe('a screen that throws', () => {
+  test.use({ expectedErrors: /TypeError/ });
+
+  test('leaves the rest of the app working', async ({ page }) => {
+    const { stored } = await visitedLastWeek();
+    await openApp(page, { stored: stored.set('runs', stored.get('runs').replace('"exitRow":1', '"exitRow":7')) });
+    await openTab(page, 'History');
+    await runRow(page, 'EMA golden cross').click();
+    await expect(text(page, 'This screen could not be shown')).toBeVisible();
+    await button(page, 'Back').click();
+    await openTab(page, 'Builder');
+    await run(page);
+    expect(await storedRuns(page)).toHaveLength(2);
+  });
+});

@@ -100,6 +100,7 @@ export function Sheet({ children, ...parts }: SheetProps) {
               enablePanDownToClose={onClose !== undefined}
               enableContentPanningGesture={onClose !== undefined && !dragByHandleOnly}
               enableOverDrag={false}
+              overDragResistanceFactor={0}
               animationConfigs={MOTION}
               topInset={topInset}
               // One point short of the top: the library ignores a move to position 0, and would stay under the keyboard.

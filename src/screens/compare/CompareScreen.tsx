@@ -64,7 +64,7 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
   const same = namesOf(parts.filter((part) => !part.differs));
 
   return (
-    <Screen title="Compare" pushed aside={<Text variant="small">Historical, before fees</Text>}>
+    <Screen title="Compare" pushed aside={<Text variant="small">{runs.length} runs</Text>}>
       <ScrollView contentContainerStyle={layout.page}>
         {runs.map((run, index) => (
           <Row
@@ -115,11 +115,9 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
               ))}
             </View>
           ))}
-        {same !== '' && (
-          <Text variant="small" style={styles.part}>
-            The same in all: {same}.
-          </Text>
-        )}
+        <Text variant="small" style={styles.part}>
+          {same !== '' && `The same in all: ${same}. `}These results are historical, before fees, and guarantee nothing.
+        </Text>
       </ScrollView>
     </Screen>
   );

@@ -28,6 +28,7 @@ interface RunRowProps {
   isCurrent: boolean;
   /** Undefined unless runs are being selected. */
   isSelected: boolean | undefined;
+  /** Gives the name a line of its own. */
   isNarrow: boolean;
   onOpen(id: string): void;
   onSelect(id: string): void;
@@ -47,6 +48,11 @@ export const RunRow = memo(function RunRow({
   const { history, services } = useApp();
   const { id, name, starred, metrics } = run;
   const isSelecting = isSelected !== undefined;
+  const title = (
+    <Text variant="label" numberOfLines={2}>
+      {name}
+    </Text>
+  );
   return (
     <SwipeToDelete onDelete={() => history.remove([id])}>
       {(isSwiping) => (
@@ -58,11 +64,10 @@ export const RunRow = memo(function RunRow({
             onLongPress={() => isSwiping() || onSelect(id)}
             style={styles.body}
           >
+            {isNarrow && title}
             <View style={styles.line}>
               <View style={layout.fill}>
-                <Text variant="label" numberOfLines={2}>
-                  {name}
-                </Text>
+                {!isNarrow && title}
                 <Text variant="small">
                   {formatRange(run)} · {formatDayOfAction(Date.parse(run.createdAt), services.now())}
                 </Text>
