@@ -2,7 +2,7 @@
 import type { Money } from '../format/money';
 import type { Run } from '../storage/run';
 
-import { formatDateSpan } from '../format/dates';
+import { formatSpanOf } from '../format/dates';
 import { USD } from '../format/money';
 import { formatNumber, formatPercent } from '../format/numbers';
 import { originWarning } from '../format/overfit';
@@ -45,8 +45,8 @@ export function fileName(run: Run, kind: keyof typeof FILE_ENDINGS): string {
 }
 
 /** "BTC/USD · 4h · 2 Jan 2025 – 1 Jan 2027". */
-export function scopeOf({ strategy, dataStart, dataEnd }: Run): string {
-  return `BTC/USD · ${strategy.timeframe} · ${formatDateSpan(Date.parse(dataStart), Date.parse(dataEnd))}`;
+export function scopeOf(run: Run): string {
+  return `BTC/USD · ${run.strategy.timeframe} · ${formatSpanOf(run)}`;
 }
 
 export function pnlCaption({ strategy }: Run): string {

@@ -1,6 +1,7 @@
 import type { Curves } from '../../engine/report/curves';
 import type { Run } from '../../storage/run';
 
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { CurveChart } from '../../chart/CurveChart';
@@ -19,7 +20,7 @@ import { Pnl } from '../shared/Pnl';
 const CURVE_HEIGHT = 136;
 
 /** The picture that Share hands on. Until it has `curves`, it keeps their room. */
-export function ResultCard({ run, curves }: { run: Run; curves: Curves | undefined }) {
+export const ResultCard = memo(function ResultCard({ run, curves }: { run: Run; curves: Curves | undefined }) {
   const styles = useStyles();
   const { colors } = useTheme();
   const money = useMoney();
@@ -92,13 +93,13 @@ export function ResultCard({ run, curves }: { run: Run; curves: Curves | undefin
       </View>
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   card: { backgroundColor: colors.background },
   body: { padding: GUTTER, gap: 12 },
   key: { width: 10, height: 1.5, marginRight: 5, backgroundColor: colors.muted },
-  curve: { height: CURVE_HEIGHT, marginLeft: -GUTTER, marginRight: -GUTTER / 2 },
+  curve: { height: CURVE_HEIGHT, marginHorizontal: -GUTTER },
   side: { borderLeftWidth: 3, paddingLeft: 12 },
   foot: { paddingHorizontal: GUTTER, paddingVertical: 11, backgroundColor: colors.field },
 }));
