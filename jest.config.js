@@ -2,6 +2,9 @@ const { generate } = require('./scripts/generate');
 
 generate();
 
+// Behind UTC, where a day that slips between the device's zone and the app's shows.
+process.env.TZ = 'America/Los_Angeles';
+
 /** Packages that ship ES modules, JSX or Flow. */
 const UNCOMPILED = [
   '@?react-native',
@@ -27,6 +30,8 @@ const project = (platform) => ({
   resolver: '<rootDir>/dev/testing/phone/resolver.js',
   setupFiles: ['react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/dev/testing/phone/setup.js'],
+  // Jest's sandbox is slow to look a global up, and the sample prices do so millions of times.
+  sandboxInjectedGlobals: ['Math'],
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [`node_modules/(?!${UNCOMPILED.join('|')})`],
 });

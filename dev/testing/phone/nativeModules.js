@@ -9,12 +9,9 @@ const dialog = () => ({ open: jest.fn(() => new Promise(() => {})), dismiss: ans
 export const createNativeModules = () => ({
   ReactNativeFs: {
     getConstants: () => ({ CachesDirectoryPath: CACHE_FOLDER }),
-    exists: answering(false),
     mkdir: answering(),
-    moveFile: answering(),
     readDir: answering([]),
     unlink: answering(),
-    writeFile: answering(),
     appendFile: answering(),
   },
   RNShare: {
@@ -22,6 +19,7 @@ export const createNativeModules = () => ({
     open: answering({ success: true, message: '' }),
     shareSingle: answering({ success: true, message: '' }),
     isPackageInstalled: answering(true),
+    isBase64File: answering(false),
   },
   RNViewShot: { captureRef: answering(`file://${CACHE_FOLDER}/capture.png`), releaseCapture: jest.fn() },
   RNCWebViewModule: { shouldStartLoadWithLockIdentifier: jest.fn() },
@@ -29,5 +27,11 @@ export const createNativeModules = () => ({
   RNCTimePicker: dialog(),
   RNCMaterialDatePicker: dialog(),
   RNCMaterialTimePicker: dialog(),
+  AppState: {
+    getConstants: () => ({ initialAppState: 'active' }),
+    getCurrentAppState: jest.fn(),
+    addListener: jest.fn(),
+    removeListeners: jest.fn(),
+  },
   DeviceEventManager: { invokeDefaultBackPressHandler: jest.fn() },
 });
