@@ -4,9 +4,11 @@ import { format } from 'node:util';
 import { clearAllMockStorages } from '@react-native-async-storage/async-storage/jest';
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import { STORE_UNMOUNT_DELAY } from 'nanostores';
 import { NativeModules } from 'react-native';
 import { configureReanimatedLogger, ReanimatedLogLevel } from 'react-native-reanimated';
 
+import { pause } from '../../../src/prices/source';
 import { answerAsBitstamp } from './bitstamp';
 import { createNativeModules } from './nativeModules';
 
@@ -48,3 +50,6 @@ beforeEach(() => {
 });
 
 afterEach(() => expect(errors.filter((message) => !HARMLESS.some((known) => message.includes(known)))).toEqual([]));
+
+// Stores let go on a timer, which Jest would report as a leak.
+afterAll(() => pause(STORE_UNMOUNT_DELAY));
