@@ -1,27 +1,22 @@
 import type { ComponentRef, Ref } from 'react';
 import type { TextInputProps } from 'react-native';
 
-import { useLayoutEffect, useState } from 'react';
 import { TextInput } from 'react-native';
 
 import { Text } from './Text';
 import { FONTS, makeStyles, MAX_FONT_SCALE, RADIUS, TOUCH_SIZE, useTheme } from './theme';
+import { useEcho } from './useEcho';
 
 export type InputRef = ComponentRef<typeof TextInput>;
 
 /** A bare text input in the app's type and colours. */
 export function Input({ style, value, onChangeText, ...props }: TextInputProps & { ref?: Ref<InputRef> }) {
   const { colors, isDark } = useTheme();
-  // In a sheet, `value` comes back one render late. Showing the old text meanwhile would move the caret and break input methods.
-  const [echo, setEcho] = useState<string>();
-  useLayoutEffect(() => setEcho(undefined), [echo]);
+  const [shown, change] = useEcho<string>(value ?? undefined, onChangeText);
   return (
     <TextInput
-      value={echo ?? value}
-      onChangeText={(text) => {
-        setEcho(text);
-        onChangeText?.(text);
-      }}
+      value={shown}
+      onChangeText={change}
       placeholderTextColor={colors.muted}
       cursorColor={colors.accent}
       keyboardAppearance={isDark ? 'dark' : 'light'}

@@ -7,6 +7,7 @@ import { ChoiceField } from './ChoiceField';
 import { layout } from './Frame';
 import { Sheet } from './Sheet';
 import { FONTS, useTheme } from './theme';
+import { useEcho } from './useEcho';
 
 interface PickerFieldProps<T extends string> {
   label: string;
@@ -16,22 +17,22 @@ interface PickerFieldProps<T extends string> {
   onChange(value: T): void;
 }
 
-/** The platform's picker behind a field. On iOS it is a tall wheel, so there it opens in a sheet. */
-export function PickerField<T extends string>({ label, value, options, invalid, onChange }: PickerFieldProps<T>) {
-  const { colors } = useTheme();
-  const [isOpen, setOpen] = useState(false);
-  const isWheel = Platform.OS === 'ios';
-  const find = (wanted: T) => options.find((option) => option.value === wanted);
-  const close = () => setOpen(false);
+const IS_WHEEL = Platform.OS === 'ios';
 
-  const picker = (
+function PlatformPicker<T extends string>({ label, value, options, onChange }: PickerFieldProps<T>) {
+  const { colors } = useTheme();
+  // The wheel ignores `enabled`. Refusing the value turns it back.
+  const [shown, choose] = useEcho(
+    value,
+    (next) => options.find((option) => option.value === next)?.disabled || onChange(next),
+  );
+  return (
     <Picker<T>
       accessibilityLabel={label}
       mode="dropdown"
-      selectedValue={value}
-      // The wheel ignores `enabled`. Refusing the value turns it back.
-      onValueChange={(next) => find(next)?.disabled || onChange(next)}
-      style={isWheel ? undefined : [styles.unseen, { backgroundColor: colors.field }]}
+      selectedValue={shown}
+      onValueChange={choose}
+      style={IS_WHEEL ? undefined : [styles.unseen, { backgroundColor: colors.field }]}
       itemStyle={styles.wheelItem}
     >
       {options.map((option) => (
@@ -46,16 +47,23 @@ export function PickerField<T extends string>({ label, value, options, invalid, 
       ))}
     </Picker>
   );
+}
 
+/** The platform's picker behind a field. On iOS it is a tall wheel, so there it opens in a sheet. */
+export function PickerField<T extends string>(props: PickerFieldProps<T>) {
+  const { label, value, options, invalid } = props;
+  const [isOpen, setOpen] = useState(false);
+  const close = () => setOpen(false);
+  const picker = <PlatformPicker {...props} />;
   return (
     <View style={layout.fill}>
       <ChoiceField
         label={label}
-        value={find(value)?.label ?? ''}
+        value={options.find((option) => option.value === value)?.label ?? ''}
         invalid={invalid}
-        onPress={isWheel ? () => setOpen(true) : undefined}
+        onPress={IS_WHEEL ? () => setOpen(true) : undefined}
       />
-      {!isWheel && picker}
+      {!IS_WHEEL && picker}
       {isOpen && (
         <Sheet
           title={label}
