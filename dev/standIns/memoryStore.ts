@@ -1,8 +1,9 @@
 import type { KeyValueStore } from '../../src/storage/keyValueStore';
 
 const MAX_VALUE_BYTES = 1_000_000;
+const MAX_KEYS = 999;
 
-/** Storage for tests. Like the app's own rule, it refuses any value over 1 MB. */
+/** Storage for tests. It refuses any value over 1 MB and, as older Android does, a removal of over 999 keys. */
 export function createMemoryStore(values = new Map<string, string>()): KeyValueStore & { values: Map<string, string> } {
   return {
     values,
@@ -14,6 +15,7 @@ export function createMemoryStore(values = new Map<string, string>()): KeyValueS
       for (const [key, value] of Object.entries(entries)) values.set(key, value);
     },
     async removeMany(keys) {
+      if (keys.length > MAX_KEYS) throw new Error('Too many SQL variables');
       for (const key of keys) values.delete(key);
     },
   };

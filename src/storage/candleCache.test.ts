@@ -39,3 +39,9 @@ it('gives way, and takes nothing else with it, when the disk is full', async () 
   await withPriorityOver(cache, full).setMany({ draft: 'new' });
   expect(Object.fromEntries(store.values)).toEqual({ runs: 'kept', draft: 'new' });
 });
+
+it('clears a full cache', async () => {
+  const store = createMemoryStore(new Map(Array.from({ length: 1300 }, (_, k) => [`candleCache:1m:${k}`, ''])));
+  await openCandleCache(store).clear();
+  expect(store.values.size).toBe(0);
+});

@@ -9,7 +9,7 @@ import { buildCandles, CANDLE_COLUMNS } from '../engine/candles';
 import { TIMEFRAMES } from '../engine/timeframes';
 import { columnSchema, packTimes, unpackTimes } from './columns';
 import { seal, unseal } from './envelope';
-import { createQueue } from './keyValueStore';
+import { createQueue, removeAll } from './keyValueStore';
 
 export const BLOCK_CANDLES = 1000;
 export const CACHE_LIMIT_BYTES = 60_000_000;
@@ -122,8 +122,8 @@ export function openCandleCache(store: KeyValueStore, limitBytes = CACHE_LIMIT_B
     clear: () =>
       enqueue(async () => {
         const keys = await allKeys();
-        if (keys.length > 0) await store.removeMany(keys);
-        known = new Map();
+        known = undefined;
+        await removeAll(store, keys);
         return keys.length > 0;
       }),
   };

@@ -6,6 +6,15 @@ export interface KeyValueStore {
   getAllKeys(): Promise<string[]>;
 }
 
+/** Up to Android 11, SQLite takes at most 999 keys in one statement. */
+const KEYS_PER_REMOVAL = 500;
+
+/** Removes any number of keys, though not atomically. */
+export async function removeAll(store: KeyValueStore, keys: readonly string[]): Promise<void> {
+  for (let at = 0; at < keys.length; at += KEYS_PER_REMOVAL)
+    await store.removeMany(keys.slice(at, at + KEYS_PER_REMOVAL));
+}
+
 /** Runs tasks one after another, whether or not they succeed. */
 export function createQueue() {
   let tail: Promise<unknown> = Promise.resolve();

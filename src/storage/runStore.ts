@@ -6,6 +6,7 @@ import type { RunList } from './runList';
 
 import { paceSteps } from '../engine/steps';
 import { openDocument, StorageError } from './document';
+import { removeAll } from './keyValueStore';
 import { detailKeys, packDetail, readDetail, readHead } from './runDetail';
 import { RUN_LIST_FORMAT } from './runList';
 
@@ -40,8 +41,10 @@ export function openRunStore(store: KeyValueStore, publish: (now: Snapshot<RunLi
     const forget = (list: RunList) => ({
       data: { ...list, discarded: list.discarded.filter((it) => !due.includes(it)) },
     });
-    await store
-      .removeMany(due.flatMap(({ id, trades }) => detailKeys(id, trades)))
+    await removeAll(
+      store,
+      due.flatMap(({ id, trades }) => detailKeys(id, trades)),
+    )
       .then(() => document.update(forget))
       .catch(() => undefined);
   }
