@@ -53,7 +53,7 @@ test('Acceptance 7: Cancel optimization', async ({ page }) => {
   await trickleTrials(page);
   await openSetup(page, FIVE_HUNDRED);
   await button(page, 'Start').click();
-  await expect(text(page, /\d\d of 500 · about \d+ (s|min) left/)).toBeVisible();
+  await expect(text(page, /^\d{2,3} of 500 · about \d+ (s|min) left$/)).toBeVisible();
   await expect(text(page, /^Fast \d+, Slow \d+$/)).toBeVisible();
   await button(page, 'Cancel').click();
   await expect(text(page, /Cancelled after \d+ of 500 combinations \(\d+%\)/)).toBeVisible();

@@ -1,6 +1,4 @@
 // Reading a search's results, and keeping a row.
-import AxeBuilder from '@axe-core/playwright';
-
 import { sampleCandles } from '../dev/samplePrices';
 import { button, field, openApp, openTab, pick, run, text } from '../dev/testing/drive';
 import { strategyOf } from '../dev/testing/rules';
@@ -10,6 +8,7 @@ import { resolveRange } from '../src/engine/periods';
 import { search } from '../src/engine/search/search';
 import { USD } from '../src/format/money';
 import { formatPercent } from '../src/format/numbers';
+import { seriousFaults } from './support/axe';
 import { expect, test } from './support/test';
 
 const strategy = strategyOf('emaCrossUp', 'emaCrossDown OR trailingStop(percent=3)', {
@@ -130,20 +129,16 @@ test('A row applied and run has exactly its figures, and the warning until no tu
 
 for (const appearance of ['dark', 'light']) {
   test(`The results, a row and the setup pass axe in ${appearance}`, async ({ page }) => {
-    const expectAccessible = async () => {
-      const { violations } = await new AxeBuilder({ page }).include('main').analyze();
-      expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
-    };
     await openResults(page, RANGES, { settings: { appearance } });
     await tableRow(page, 1).waitFor();
     await page.mouse.move(0, 0);
-    await expectAccessible();
+    expect(await seriousFaults(page)).toEqual([]);
     await tableRow(page, 1).click();
     await button(page, 'Close').hover();
-    await expectAccessible();
+    expect(await seriousFaults(page)).toEqual([]);
     await button(page, 'Close').click();
     await button(page, 'Back').click();
     await field(page, 'EMA golden cross Fast Step').fill('0');
-    await expectAccessible();
+    expect(await seriousFaults(page)).toEqual([]);
   });
 }
