@@ -34,6 +34,7 @@ async function pickDate(label, picked) {
 test('the timeframe that is picked is the one that is fetched', async () => {
   await openApp();
   await pick('Timeframe', '1 day');
+  expect(turnBack.mock.calls.map(([, row]) => row)).toEqual([]);
   await run();
   expect(axios.defaults.adapter.mock.calls[0][0].params.step).toBe(86_400);
 });
