@@ -3,7 +3,7 @@ import { fingersOn } from '../dev/testing/touch';
 import { ema } from '../src/engine/indicators/averages';
 import { tradeAt } from '../src/engine/report/trades';
 import { formatDateTime } from '../src/format/dates';
-import { formatReading } from '../src/format/numbers';
+import { formatExact } from '../src/format/numbers';
 import {
   caretTips,
   crosshair,
@@ -24,7 +24,7 @@ async function expectCrosshairOn(page, drawn, candle) {
   await expect(readout(page)).toContainText(formatDateTime(time[candle]));
   const columns = { O: open, H: high, L: low, C: close, 'EMA 20': ema(market, 20), 'EMA 50': ema(market, 50) };
   for (const [label, values] of Object.entries(columns)) {
-    await expect(readout(page)).toContainText(`${label} ${formatReading(values[candle])}`);
+    await expect(readout(page)).toContainText(`${label} ${formatExact(values[candle])}`);
   }
   const dot = await crosshair(page).boundingBox();
   expect(dot.x + dot.width / 2).toBeCloseTo(drawn.xOf(candle), 0);

@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { button } from '../dev/testing/drive';
 import { strategyOf } from '../dev/testing/rules';
 import { fingersOn } from '../dev/testing/touch';
 import { linesOf } from '../src/engine/conditions';
+import { expectAccessible } from './support/axe';
 import { caretTips, crosshair, openChart, plot, readout, viewAfter, YEAR_2024 } from './support/chart';
 import { expect, test } from './support/test';
 
@@ -28,8 +27,7 @@ test('six indicators all draw and read, and reading moves nothing', async ({ pag
   for (const { label } of lines) await expect(readout(page)).toContainText(new RegExp(`${label} −?\\d`));
   expect(await button(page, 'Zoom in').boundingBox()).toEqual(below);
 
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  expect(violations.filter(({ impact }) => ['serious', 'critical'].includes(impact))).toEqual([]);
+  await expectAccessible(page);
 });
 
 test('ten years turn the axis logarithmic, and the switch turns it back', async ({ page }) => {

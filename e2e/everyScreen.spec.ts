@@ -22,8 +22,6 @@ for (const [appearance, width, height] of [
     await page.setViewportSize({ width, height });
     const faults = [];
     const inspect = async (screen) => {
-      // A phone has no pointer to leave a row tinted under it.
-      await page.mouse.move(0, 0);
       for (const fault of [...(await seriousFaults(page)), ...(await page.evaluate(smallTargets))])
         faults.push(`${screen}: ${fault}`);
     };

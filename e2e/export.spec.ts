@@ -1,12 +1,11 @@
 import { readFileSync } from 'node:fs';
 
-import AxeBuilder from '@axe-core/playwright';
-
 import { button, openApp, openTab, pick, run, text } from '../dev/testing/drive';
 import { AWKWARD_NAME, SEARCH_ORIGIN } from '../dev/testing/exportedRun';
 import { startTestApp } from '../dev/testing/testApp';
 import { DEFAULT_PRESET } from '../src/engine/presets';
 import { createMoney, USD } from '../src/format/money';
+import { expectAccessible } from './support/axe';
 import { expect, test } from './support/test';
 
 const dialog = (page, name) => page.getByRole('dialog', { name, exact: true });
@@ -15,11 +14,6 @@ const THREE_FILES = [/_trades\.csv/, /_chart\.html/, /_indicators\.py/];
 async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent('download'), page.getByRole('link', { name }).click()]);
   return readFileSync(await file.path());
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).include('[role=dialog]').analyze();
-  expect(violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')).toEqual([]);
 }
 
 /** Opens an optimized run with a private note, saved earlier, whose candles have left the cache. */

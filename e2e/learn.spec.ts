@@ -1,9 +1,8 @@
-import AxeBuilder from '@axe-core/playwright';
-
 import { button, field, openApp, openTab, run, text } from '../dev/testing/drive';
 import { INDICATOR_NAMES } from '../src/engine/indicators';
 import { ARTICLES } from '../src/learn/articles';
 import { GLOSSARY } from '../src/learn/glossary';
+import { expectAccessible } from './support/axe';
 import { expect, test } from './support/test';
 
 const search = (page) => field(page, 'Search terms and guides');
@@ -20,12 +19,6 @@ async function openLearn(page, visit = {}) {
 async function closeSheet(page) {
   await button(page, 'Close').click();
   await expect(page.getByRole('dialog')).toHaveCount(0);
-}
-
-async function expectAccessible(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
-  const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
-  expect(serious.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }
 
 test('every page, its pictures and the glossary work offline, without a request', async ({ page, context }) => {

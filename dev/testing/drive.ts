@@ -32,7 +32,7 @@ export async function openApp(page: Page, { query = '', strategy, settings, stor
   await button(page, 'Run').waitFor();
 }
 
-export function store(page: Page, values: Record<string, string>): Promise<void> {
+function store(page: Page, values: Record<string, string>): Promise<void> {
   return page.evaluate((json) => previewStorage.setMany(JSON.parse(json)), JSON.stringify(values));
 }
 

@@ -11,7 +11,7 @@ const STEP_MS = 4 * HOUR_MS;
 const RANGE = { from: Date.UTC(2024, 0, 1), to: Date.UTC(2025, 0, 1) };
 
 export const YEAR_2024 = { timeframe: '4h', period: 'custom', customStart: '2024-01-01', customEnd: '2024-12-31' };
-export const strategy = strategyOf('emaCrossUp', 'emaCrossDown OR trailingStop(percent=3)', YEAR_2024);
+const strategy = strategyOf('emaCrossUp', 'emaCrossDown OR trailingStop(percent=3)', YEAR_2024);
 export const market = marketFor(sampleCandles('4h', { ...RANGE, from: RANGE.from - WARM_UP_CANDLES * STEP_MS }), RANGE);
 export const { trades } = backtest(market, strategy).detail;
 

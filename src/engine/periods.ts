@@ -6,7 +6,7 @@ import moment from 'moment';
 import { DAY_MS, floorToCandle, TIMEFRAMES } from './timeframes';
 
 export const MAX_CANDLES = 200_000;
-export const MIN_CANDLES = 20;
+const MIN_CANDLES = 20;
 export const TOO_MANY_CANDLES = 'Choose a shorter period or longer timeframe.';
 
 export const PERIODS = {

@@ -4,9 +4,9 @@ import type { Run } from '../storage/run';
 
 import { formatSpanOf } from '../format/dates';
 import { USD } from '../format/money';
-import { formatNumber, formatPercent } from '../format/numbers';
 import { originWarning } from '../format/overfit';
 import { formatChain, formatSizing } from '../format/rule';
+import { headlineStats } from '../format/stats';
 import { tidyLine } from '../format/text';
 import { RESULT_DISCLAIMER } from '../learn/disclaimer';
 
@@ -53,16 +53,6 @@ export function pnlCaption({ strategy }: Run): string {
   return `Total P/L on ${formatSizing(strategy)} a trade`;
 }
 
-/** The figures that stand beside the P/L. */
-export function statsOf({ metrics }: Run): { label: string; value: string }[] {
-  return [
-    { label: 'Score', value: formatNumber(metrics.score, 1) },
-    { label: 'Win rate', value: metrics.trades > 0 ? formatPercent(metrics.winRate) : '–' },
-    { label: 'Trades', value: formatNumber(metrics.trades) },
-    { label: 'Max drawdown', value: formatPercent(metrics.maxDrawdownPct, 1) },
-  ];
-}
-
 /** The overfit warning as one paragraph, or null for a rule that did not come from a search. */
 export function warningOf({ origin }: Run, money = USD): string | null {
   return origin && `${OVERFIT_TITLE}. ${originWarning(origin, money)}`;
@@ -75,7 +65,7 @@ export function summaryOf(run: Run, money: Money): { subject: string; body: stri
     [
       `${pnlCaption(run)}: ${money.pnl(run.metrics.totalPnl)}`,
       `Buy and hold: ${money.pnl(run.checks.buyHoldPnl)}`,
-      statsOf(run)
+      headlineStats(run.metrics)
         .map(({ label, value }) => `${label} ${value}`)
         .join(' · '),
     ],

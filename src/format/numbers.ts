@@ -40,8 +40,12 @@ export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 }
 
-/** A price or indicator value for an axis or a readout: fewer decimals as it grows. */
+/** A price or indicator value where room is short: without cents from 10,000 up. */
 export function formatReading(value: number): string {
-  const size = Math.abs(value);
-  return formatNumber(value, size >= 10_000 ? 0 : size >= 1 || size === 0 ? 2 : 4);
+  return Math.abs(value) >= 10_000 ? formatNumber(value) : formatExact(value);
+}
+
+/** A price or indicator value to the cent, or finer when it is under 1. */
+export function formatExact(value: number): string {
+  return formatNumber(value, Math.abs(value) >= 1 || value === 0 ? 2 : 4);
 }

@@ -8,7 +8,7 @@ import { formatDateSpan, formatDateTime } from '../format/dates';
 import { formatCount, formatNumber } from '../format/numbers';
 import { addChild, addReading, element } from './chartDom';
 import { listenForGestures } from './chartGestures';
-import { panesOf } from './chartPanes';
+import { panesToDraw } from './chartPanes';
 import { mountPane } from './chartPlot';
 import { followTrades, tradeHooks } from './chartTrades';
 import { createView } from './chartView';
@@ -41,7 +41,7 @@ function showSpan() {
 
 function showPanes() {
   const parent = element('panes');
-  const plots = panesOf(data).map((pane, index, { length }) =>
+  const plots = panesToDraw(data).map((pane, index, { length }) =>
     mountPane(pane, {
       parent,
       time,

@@ -1,4 +1,3 @@
-import type { Plot } from '../engine/plots';
 import type { ChartData } from '../export/chart/data';
 
 import { holdingsOf, pnlAt } from '../engine/holdings';
@@ -27,41 +26,38 @@ export interface Pane {
   format(value: number): string;
 }
 
-const paneOf = (...lines: Line[]): Pane => ({ lines, bands: [], levels: [], alwaysShown: [], format: formatReading });
-
 function pnlPane({ market, fills, sizing }: ChartData): Pane {
   const holdings = holdingsOf(market, fills, sizing);
   const values = new Float64Array(market.end - market.start).map((_, i) => pnlAt(market, holdings, market.start + i));
   const color = token(pnlColor(values[values.length - 1]));
   return {
-    ...paneOf({ label: 'Cumulative P/L', values, color, style: 'area' }),
+    lines: [{ label: 'Cumulative P/L', values, color, style: 'area' }],
+    bands: [],
+    alwaysShown: [],
     levels: [0],
     format: (usd) => USD.pnl(usd),
   };
 }
 
 /** The price with its overlays, a pane for each oscillator, then the cumulative P/L. */
-export function panesOf(data: ChartData): Pane[] {
+export function panesToDraw(data: ChartData): Pane[] {
   const { market } = data;
   const close = { label: 'Close', values: market.candles.close.subarray(market.start), color: token('strong') };
-  const panes = new Map<Plot['pane'], Pane>([[null, paneOf(close)]]);
-  let colorsUsed = 0;
-  for (const plot of data.plots) {
-    const pane = panes.get(plot.pane) ?? paneOf();
-    panes.set(plot.pane, pane);
-    const [first, second] = plot.lines.map((line) => {
-      const known = pane.lines.find(({ label }) => label === line.label);
-      if (known) return known;
-      const color = token(`series${colorsUsed++ % Number(token('seriesCount'))}`);
-      const added: Line = { label: line.label, values: lineValues(market, line).subarray(market.start), color };
-      pane.lines.push(added);
-      return added;
-    });
-    if (plot.style === 'dots' || plot.style === 'bars') first.style = plot.style;
-    if (plot.style === 'band' && !pane.bands.some(([a, b]) => a === first && b === second))
-      pane.bands.push([first, second]);
-    pane.levels.push(...(plot.levels ?? []));
-    pane.alwaysShown.push(...(plot.domain ?? plot.levels ?? (plot.style === 'bars' ? [0] : [])));
-  }
-  return [...panes.values(), pnlPane(data)];
+  const panes = data.panes.map(({ title, levels, domain, ...pane }): Pane => {
+    const lines = pane.lines.map((line) => ({
+      label: line.label,
+      values: lineValues(market, line).subarray(market.start),
+      color: token(`series${line.ink % Number(token('seriesCount'))}`),
+      style: line.mark === 'line' ? undefined : line.mark,
+    }));
+    const byLabel = Object.fromEntries(lines.map((line) => [line.label, line]));
+    return {
+      lines: title === null ? [close, ...lines] : lines,
+      bands: pane.bands.map(([one, other]) => [byLabel[one], byLabel[other]]),
+      levels,
+      alwaysShown: [...(domain ?? levels), ...(lines[0]?.style === 'bars' ? [0] : [])],
+      format: formatReading,
+    };
+  });
+  return [...panes, pnlPane(data)];
 }

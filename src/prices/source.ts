@@ -2,7 +2,7 @@ import type { Candles } from '../engine/candles';
 import type { Timeframe } from '../engine/timeframes';
 import type { ForeignCurrency } from '../format/money';
 
-export const BUSY_MESSAGE = 'Price source busy, try again shortly';
+const BUSY_MESSAGE = 'Price source busy, try again shortly';
 
 /** BTC/USD has no prices before this day. */
 export const LISTED_AT = Date.UTC(2011, 7, 18);

@@ -6,7 +6,7 @@ import { DEFAULT_PRESET } from '../engine/presets';
 import { CURRENCY_IDS } from '../format/money';
 import { searchOriginSchema, strategySchema } from './strategySchema';
 
-export const APPEARANCES = ['dark', 'light', 'system'] as const;
+const APPEARANCES = ['dark', 'light', 'system'] as const;
 
 const settingsSchema = z.object({
   disclaimerAccepted: z.boolean(),

@@ -4,7 +4,7 @@ import { AppRegistry, DeviceEventEmitter, Dimensions, Platform } from 'react-nat
 
 import { name as appName } from '../../../app.json';
 
-export const PHONE = { width: 390, height: 844 };
+const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 820, height: 1180 };
 
 export const isIos = Platform.OS === 'ios';

@@ -8,7 +8,7 @@ import { memo } from 'react';
 import { View } from 'react-native';
 
 import { formatDateTime } from '../../format/dates';
-import { formatReading } from '../../format/numbers';
+import { formatExact } from '../../format/numbers';
 import { Text } from '../../ui/Text';
 import { GUTTER, makeStyles, useTheme } from '../../ui/theme';
 import { READOUT_PADDING, TOP_MARGIN } from '../usePriceLayout';
@@ -20,7 +20,7 @@ import { ONE_LINE, useTextRoom } from './measures';
 const Reading = memo(function Reading({ entry: { label, ink }, value }: { entry: LegendEntry; value: number }) {
   const styles = useStyles();
   const theme = useTheme();
-  const figure = Number.isNaN(value) ? '–' : formatReading(value);
+  const figure = Number.isNaN(value) ? '–' : formatExact(value);
   const color = colorOf(ink ?? 'muted', theme);
   return (
     <Text variant="small" figures {...ONE_LINE} style={[styles.shrink, { color }]}>

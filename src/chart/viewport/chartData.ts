@@ -1,15 +1,15 @@
 import type { Series } from '../../engine/indicators/series';
 import type { Market } from '../../engine/market';
+import type { Pane } from '../../engine/panes';
 import type { TradeLog } from '../../engine/report/trades';
 import type { Steps } from '../../engine/steps';
 import type { Strategy } from '../../engine/strategy';
-import type { Pane } from './panes';
 import type { PlacedTrades } from './placedTrades';
 import type { Viewport } from './viewport';
 
 import { boundsOf } from '../../engine/bounds';
+import { panesOf } from '../../engine/panes';
 import { lineValues } from '../../engine/plots';
-import { panesOf } from './panes';
 import { placeTrades } from './placedTrades';
 
 export type ChartRule = Pick<Strategy, 'buy' | 'sell'>;

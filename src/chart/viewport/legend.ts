@@ -2,7 +2,7 @@ import type { ChartData, ChartRule } from './chartData';
 import type { Ink } from './sheet';
 
 import { CONDITIONS } from '../../engine/conditions';
-import { panesOf } from './panes';
+import { panesOf } from '../../engine/panes';
 import { nearestStop } from './stops';
 
 export interface LegendEntry {
@@ -20,11 +20,11 @@ const CANDLE_ENTRIES: LegendEntry[] = (['open', 'high', 'low', 'close'] as const
 
 export const STOP_ENTRY: LegendEntry = { label: 'Stop', ink: 'loss', read: nearestStop };
 
-export const ENTRY_GAP_POINTS = 10;
+export const ENTRY_GAP_POINTS = 8;
 
 /** What a letter of a label, and the widest value, take at the usual text size. */
 const LETTER_POINTS = 6.6;
-const VALUE_POINTS = 55;
+const VALUE_POINTS = 73;
 
 /** The indicator lines of each pane. */
 export function indicatorEntries({ buy, sell }: ChartRule): LegendEntry[][] {
@@ -52,6 +52,8 @@ function intoRows(entries: readonly LegendEntry[], width: number): LegendEntry[]
 export function readoutRows(rule: ChartRule, width: number): LegendEntry[][][] {
   const [overlays, ...others] = indicatorEntries(rule);
   const stop = rule.sell.some(({ type }) => CONDITIONS[type].kind === 'stop') ? [STOP_ENTRY] : [];
-  const price = [...intoRows(CANDLE_ENTRIES, width), ...intoRows([...overlays, ...stop], width)];
+  const fitsOneRow = intoRows(CANDLE_ENTRIES, width).length === 1;
+  const candle = fitsOneRow ? [CANDLE_ENTRIES] : [CANDLE_ENTRIES.slice(0, 2), CANDLE_ENTRIES.slice(2)];
+  const price = [...candle, ...intoRows([...overlays, ...stop], width)];
   return [price, ...others.map((entries) => intoRows(entries, width))];
 }

@@ -1,5 +1,5 @@
+import type { Pane } from '../../engine/panes';
 import type { ChartData } from './chartData';
-import type { Pane } from './panes';
 import type { Shape, Sheet, Stroke, Tick } from './sheet';
 import type { Buckets } from './thin';
 import type { Extent, ValueScale } from './valueScale';

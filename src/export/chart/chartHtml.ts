@@ -4,7 +4,8 @@ import type { Steps } from '../../engine/steps';
 import type { Theme } from '../../format/palette';
 import type { Run } from '../../storage/run';
 
-import { describeCondition, plotsOf } from '../../engine/conditions';
+import { describeCondition } from '../../engine/conditions';
+import { panesOf } from '../../engine/panes';
 import { allRows, SIDES } from '../../engine/strategy';
 import { TIMEFRAMES } from '../../engine/timeframes';
 import { USD } from '../../format/money';
@@ -12,9 +13,10 @@ import { formatCount, formatNumber } from '../../format/numbers';
 import { originWarning } from '../../format/overfit';
 import { pnlColor } from '../../format/palette';
 import { formatChain, formatProfitFactor } from '../../format/rule';
+import { headlineStats } from '../../format/stats';
 import { chartScript } from '../../generated/chartScript';
 import { DISCLAIMER, RESULT_DISCLAIMER } from '../../learn/disclaimer';
-import { fileName, OVERFIT_TITLE, pnlCaption, scopeOf, statsOf, titleOf } from '../wording';
+import { fileName, OVERFIT_TITLE, pnlCaption, scopeOf, titleOf } from '../wording';
 import { packChartData } from './data';
 import { stillChart } from './still';
 import { pageStyles } from './styles';
@@ -28,7 +30,7 @@ const escape = (text: string) => text.replace(/[&<>"']/g, (mark) => `&#${mark.ch
 function figures(run: Run): string {
   const { metrics, checks, origin } = run;
   const stats = [
-    ...statsOf(run),
+    ...headlineStats(run.metrics),
     { label: 'Profit factor', value: formatProfitFactor(metrics.profitFactor) },
     { label: 'Buy and hold', value: USD.pnl(checks.buyHoldPnl, 'brief') },
   ];
@@ -86,7 +88,7 @@ export function* chartHtml(run: Run, trades: TradeLog, market: Market, theme: Th
   const { sizingMode, sizingValue, sell, timeframe } = run.strategy;
   const facts = {
     stepMs: TIMEFRAMES[timeframe].stepMs,
-    plots: plotsOf(allRows(run.strategy)),
+    panes: panesOf(allRows(run.strategy)),
     sizing: { sizingMode, sizingValue },
     exitReasons: sell.map(describeCondition),
     candleFileName: fileName(run, 'candles'),

@@ -2,7 +2,7 @@
 // engine's own formulas, so the file's size does not depend on the rule.
 import type { Fills } from '../../engine/fills';
 import type { Market } from '../../engine/market';
-import type { Plot } from '../../engine/plots';
+import type { Pane } from '../../engine/panes';
 import type { TradeLog } from '../../engine/report/trades';
 import type { Steps } from '../../engine/steps';
 import type { Sizing } from '../../engine/strategy';
@@ -12,7 +12,7 @@ import { createMarket } from '../../engine/market';
 
 interface ChartFacts {
   stepMs: number;
-  plots: Plot[];
+  panes: Pane[];
   sizing: Sizing;
   /** Each sell row in words. */
   exitReasons: string[];

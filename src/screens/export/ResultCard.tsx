@@ -6,9 +6,10 @@ import { View } from 'react-native';
 
 import { CurveChart } from '../../chart/CurveChart';
 import { SIDES } from '../../engine/strategy';
-import { OVERFIT_TITLE, pnlCaption, scopeOf, statsOf, titleOf } from '../../export/wording';
+import { OVERFIT_TITLE, pnlCaption, scopeOf, titleOf } from '../../export/wording';
 import { originLine } from '../../format/overfit';
 import { formatChain } from '../../format/rule';
+import { headlineStats } from '../../format/stats';
 import { useMoney } from '../../state/context';
 import { layout } from '../../ui/Frame';
 import { Notice } from '../../ui/Notice';
@@ -69,7 +70,7 @@ export const ResultCard = memo(function ResultCard({ run, curves }: { run: Run; 
           )}
         </View>
         <View style={layout.spread}>
-          {statsOf(run).map((stat) => (
+          {headlineStats(run.metrics).map((stat) => (
             <View key={stat.label}>
               <Stat {...stat} />
             </View>

@@ -48,7 +48,7 @@ export function ShareSheet({ run, onClose }: { run: Run; onClose(): void }) {
       <View style={styles.column}>
         {/* The button comes first, since a long rule's card is taller than a small phone. */}
         <View style={[layout.row, styles.action]}>
-          <Text variant="small" style={layout.fill}>
+          <Text variant="small" style={styles.hint}>
             With a text summary. Notes and tags stay private.
           </Text>
           <Button
@@ -73,7 +73,8 @@ export function ShareSheet({ run, onClose }: { run: Run; onClose(): void }) {
 
 const useStyles = makeStyles((colors) => ({
   column: { width: '100%', maxWidth: 452, alignSelf: 'center', paddingHorizontal: GUTTER, gap: 12 },
-  action: { gap: 12 },
+  action: { flexWrap: 'wrap', gap: 12 },
+  hint: { flexGrow: 1, flexBasis: 110 },
   frame: {
     borderWidth: 1,
     borderColor: colors.pressed,

@@ -5,8 +5,9 @@ import type { SearchOutcome } from '../../optimizer/outcome';
 import { useStore } from '@nanostores/react';
 import { StyleSheet, View } from 'react-native';
 
-import { formatCount, formatNumber, formatPercent } from '../../format/numbers';
-import { formatChain, formatProfitFactor } from '../../format/rule';
+import { formatCount } from '../../format/numbers';
+import { formatProfitFactor } from '../../format/rule';
+import { headlineStats } from '../../format/stats';
 import { formatSetting } from '../../optimizer/axes';
 import { ruleOfRow } from '../../optimizer/outcome';
 import { formatScope, marksOf } from '../../optimizer/wording';
@@ -18,6 +19,7 @@ import { Stat } from '../../ui/Stat';
 import { Text } from '../../ui/Text';
 import { GUTTER, pnlColor } from '../../ui/theme';
 import { useOpenInBuilder, useShowFinishedRun } from '../shared/routes';
+import { RuleText } from '../shared/RuleText';
 import { Neighbours } from './Neighbours';
 
 interface RowSheetProps {
@@ -35,15 +37,12 @@ export function RowSheet({ outcome, landscape, row, onClose }: RowSheetProps) {
   const showRun = useShowFinishedRun();
   const isSaving = useStore(optimizer.$isSaving);
   const { strategy, origin } = ruleOfRow(outcome, row);
-  const { totalPnl, score, trades, winRate, maxDrawdownPct, profitFactor } = row.metrics;
+  const { totalPnl, profitFactor } = row.metrics;
   const setting = formatSetting(outcome.axes, row.params);
   const marks = marksOf(row);
   const stats = [
     { label: 'Total P/L', value: money.pnl(totalPnl), color: pnlColor(totalPnl) },
-    { label: 'Score', value: formatNumber(score, 1) },
-    { label: 'Trades', value: formatNumber(trades) },
-    { label: 'Max drawdown', value: formatPercent(maxDrawdownPct, 1) },
-    { label: 'Win rate', value: trades > 0 ? formatPercent(winRate) : '–' },
+    ...headlineStats(row.metrics),
     { label: 'Profit factor', value: formatProfitFactor(profitFactor) },
   ];
 
@@ -82,18 +81,7 @@ export function RowSheet({ outcome, landscape, row, onClose }: RowSheetProps) {
         </View>
         {marks.length > 0 && <Text color="warning">{marks.join('. ')}. Do not go by its score.</Text>}
         <View>
-          <Text>
-            <Text variant="label" color="buy">
-              Buy
-            </Text>{' '}
-            {formatChain(strategy.buy)}
-          </Text>
-          <Text>
-            <Text variant="label" color="sell">
-              Sell
-            </Text>{' '}
-            {formatChain(strategy.sell)}
-          </Text>
+          <RuleText rule={strategy} />
         </View>
         <Neighbours landscape={landscape} row={row} />
         <Notice

@@ -2,9 +2,9 @@ import type { Run } from '../../storage/run';
 
 import { StyleSheet, View } from 'react-native';
 
-import { formatNumber, formatPercent } from '../../format/numbers';
 import { originLine } from '../../format/overfit';
 import { formatSizing } from '../../format/rule';
+import { headlineStats } from '../../format/stats';
 import { useMoney } from '../../state/context';
 import { layout } from '../../ui/Frame';
 import { Text } from '../../ui/Text';
@@ -33,10 +33,9 @@ export function Headline({ run }: { run: Run }) {
         </Touch>
       </View>
       <View style={layout.spread}>
-        <InfoStat topic="score" label="Score" value={formatNumber(metrics.score, 1)} />
-        <InfoStat topic="winRate" label="Win rate" value={metrics.trades > 0 ? formatPercent(metrics.winRate) : '–'} />
-        <InfoStat topic="trades" label="Trades" value={formatNumber(metrics.trades)} />
-        <InfoStat topic="maxDrawdownPct" label="Max drawdown" value={formatPercent(metrics.maxDrawdownPct, 1)} />
+        {headlineStats(metrics).map((stat) => (
+          <InfoStat key={stat.topic} {...stat} />
+        ))}
       </View>
       <Text variant="small">
         {open && `Includes ${money.pnl(open.pnl, 'brief')} not yet sold. `}Historical, and guarantees nothing.

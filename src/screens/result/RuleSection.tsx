@@ -2,16 +2,15 @@ import type { Run } from '../../storage/run';
 
 import { StyleSheet, View } from 'react-native';
 
-import { SIDES } from '../../engine/strategy';
 import { formatSpanOf } from '../../format/dates';
 import { formatCount } from '../../format/numbers';
-import { formatChain } from '../../format/rule';
 import { RESULT_DISCLAIMER } from '../../learn/disclaimer';
 import { Button } from '../../ui/Button';
 import { Caption } from '../../ui/Caption';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
 import { useOpenRunInBuilder } from '../shared/routes';
+import { RuleText } from '../shared/RuleText';
 
 /** What was tested, on which candles, and the user's note on it. */
 export function RuleSection({ run }: { run: Run }) {
@@ -22,14 +21,7 @@ export function RuleSection({ run }: { run: Run }) {
         <Button kind="plain" label="Open in Builder" onPress={() => openInBuilder(run)} style={styles.open} />
       </Caption>
       <View style={styles.body}>
-        {SIDES.map((side) => (
-          <Text key={side} color="strong">
-            <Text variant="label" color={side}>
-              {side === 'buy' ? 'Buy' : 'Sell'}
-            </Text>{' '}
-            {formatChain(run.strategy[side])}
-          </Text>
-        ))}
+        <RuleText rule={run.strategy} />
         <Text variant="small">
           BTC/USD · {formatSpanOf(run)} UTC · {formatCount(run.candleCount, 'candle')} of {run.strategy.timeframe}.{' '}
           {RESULT_DISCLAIMER}

@@ -18,7 +18,7 @@ interface HeaderProps {
   aside?: ReactNode;
 }
 
-export function Header({ title, pushed, aside }: HeaderProps) {
+function Header({ title, pushed, aside }: HeaderProps) {
   const styles = useStyles();
   const navigator = useNavigator();
   const back = () => navigator.isFocused() && navigator.goBack();

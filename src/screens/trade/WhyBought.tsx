@@ -7,7 +7,7 @@ import { Divider } from 'react-native-paper';
 
 import { CONDITIONS, describeCondition, linesOf } from '../../engine/conditions';
 import { formatPrice } from '../../format/money';
-import { formatNumber } from '../../format/numbers';
+import { formatExact } from '../../format/numbers';
 import { Caption } from '../../ui/Caption';
 import { Icon } from '../../ui/Icon';
 import { Row } from '../../ui/Row';
@@ -16,9 +16,7 @@ import { useExplain } from '../shared/Info';
 
 function valuesOf(row: Condition, { readings }: Trade): string {
   const values = linesOf([row]).map(({ label }) =>
-    label in readings
-      ? `${label}: ${formatNumber(readings[label], Math.abs(readings[label]) < 1 ? 4 : 2)}`
-      : `${label}: too few candles`,
+    label in readings ? `${label}: ${formatExact(readings[label])}` : `${label}: too few candles`,
   );
   return values.join('\n') || CONDITIONS[row.type].summary;
 }

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 
 import { USD } from '../../../format/money';
-import { formatNumber, formatPercent } from '../../../format/numbers';
 import { formatSizing } from '../../../format/rule';
+import { headlineStats } from '../../../format/stats';
 import { exampleResult } from '../../../learn/examples/exampleResult';
 import { GLOSSARY } from '../../../learn/glossary';
 import { GUTTER, pnlColor } from '../../../ui/theme';
@@ -13,11 +13,8 @@ export function HeadlinePicture() {
   const { rule, metrics, checks } = exampleResult();
   const stats = [
     { topic: 'totalPnl', value: USD.pnl(metrics.totalPnl), color: pnlColor(metrics.totalPnl) },
-    { topic: 'score', value: formatNumber(metrics.score, 1) },
     { topic: 'buyHoldPnl', value: USD.pnl(checks.buyHoldPnl), color: pnlColor(checks.buyHoldPnl) },
-    { topic: 'winRate', value: formatPercent(metrics.winRate) },
-    { topic: 'trades', value: formatNumber(metrics.trades) },
-    { topic: 'maxDrawdownPct', value: formatPercent(metrics.maxDrawdownPct, 1) },
+    ...headlineStats(metrics),
   ] as const;
   return (
     <Figure

@@ -1,7 +1,7 @@
-import type { Plot, PlotLine } from '../../engine/plots';
-import type { Condition } from '../../engine/strategy';
+import type { Plot, PlotLine } from './plots';
+import type { Condition } from './strategy';
 
-import { plotsOf } from '../../engine/conditions';
+import { plotsOf } from './conditions';
 
 export interface PaneLine extends PlotLine {
   /** Its place in the theme's series colours. */
