@@ -4,10 +4,13 @@ import type { ParamRange } from '../../src/engine/search/grid';
 import type { Strategy } from '../../src/engine/strategy';
 
 import { backtest } from '../../src/engine/backtest';
+import { withValues } from '../../src/engine/edit';
 import { marketFor } from '../../src/engine/market';
 import { resolveRange } from '../../src/engine/periods';
 import { tradeAt } from '../../src/engine/report/trades';
+import { createGrid } from '../../src/engine/search/grid';
 import { search } from '../../src/engine/search/search';
+import { visitOrder } from '../../src/engine/search/visitOrder';
 import { TIMEFRAMES } from '../../src/engine/timeframes';
 import { assertRunnable } from '../../src/engine/validate';
 
@@ -38,6 +41,9 @@ export function answerRun(candles: Candles, strategy: Strategy) {
 export function answerSearch(candles: Candles, strategy: Strategy, ranges: ParamRange[]) {
   const started = performance.now();
   const market = cutMarket(candles, strategy);
-  assertRunnable(market, strategy);
+  // The values that the ranges replace do not have to be valid.
+  const grid = createGrid(ranges);
+  const [valid] = visitOrder(strategy, grid);
+  assertRunnable(market, valid === undefined ? strategy : withValues(strategy, grid.paramsOf(valid)));
   return { ...search(market, strategy, ranges), elapsedMs: performance.now() - started };
 }

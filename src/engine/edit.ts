@@ -35,12 +35,14 @@ export function withoutRow(rows: readonly Condition[], id: string): Condition[] 
   return kept.map((row, index) => (index === kept.length - 1 ? { ...row, join: null } : row));
 }
 
-/** `rule` with other parameter values, keyed like `buy1.fast`. */
+/** `row` with other parameter values, keyed like `buy1.fast`. */
+export function rowWithValues(row: Condition, values: Params): Condition {
+  const params = { ...row.params };
+  for (const name of Object.keys(params)) params[name] = values[paramKey(row.id, name)] ?? params[name];
+  return { ...row, params };
+}
+
 export function withValues<T extends Rule>(rule: T, values: Params): T {
-  const apply = (row: Condition): Condition => {
-    const params = { ...row.params };
-    for (const name of Object.keys(params)) params[name] = values[paramKey(row.id, name)] ?? params[name];
-    return { ...row, params };
-  };
+  const apply = (row: Condition) => rowWithValues(row, values);
   return { ...rule, buy: rule.buy.map(apply), sell: rule.sell.map(apply) };
 }

@@ -40,8 +40,12 @@ function cloudTest(beyond: typeof above, label: string, summary: string) {
       ],
     }),
     signal: (market, p) => {
-      const { close } = market.candles;
-      return both(beyond(close, spanA(market, p.conversion, p.base)), beyond(close, spanB(market, p.span, p.base)));
+      // Each span leaves out one of the three parameters, so a search meets it again and again.
+      const past = (name: string, span: typeof spanA, length: number) =>
+        market.cache.get(`${label} ${name} ${length} ${p.base}`, () =>
+          beyond(market.candles.close, span(market, length, p.base)),
+        );
+      return both(past('A', spanA, p.conversion), past('B', spanB, p.span));
     },
   });
 }

@@ -1,13 +1,13 @@
-import type { Market } from '../market';
-import type { Series } from './series';
+import type { Formula } from './series';
 
 import { blank, cached } from './series';
 
 /**
- * The highest (`direction` 1) or lowest (-1) of the last `length` values, at a cost that does not grow with `length`:
- * a window is the tail of one stretch of `length` values and the head of the next.
+ * The highest high (`direction` 1) or lowest low (-1) of the last `length` candles, at a cost that does not grow with
+ * `length`: a window is the tail of one stretch of that many candles and the head of the next.
  */
-function rollingExtreme(market: Market, source: Series, length: number, direction: number): Series {
+const extreme = cached('extreme', (market, direction: number, length: number) => {
+  const source = direction > 0 ? market.candles.high : market.candles.low;
   const out = blank(market).fill(NaN, 0, length - 1);
   const tails = new Float64Array(length);
   for (let pivot = length - 1; pivot < out.length; pivot += length) {
@@ -26,12 +26,8 @@ function rollingExtreme(market: Market, source: Series, length: number, directio
     }
   }
   return out;
-}
+});
 
-export const highestHigh = cached('highestHigh', (market, length: number) =>
-  rollingExtreme(market, market.candles.high, length, 1),
-);
+export const highestHigh: Formula<[length: number]> = (market, length) => extreme(market, 1, length);
 
-export const lowestLow = cached('lowestLow', (market, length: number) =>
-  rollingExtreme(market, market.candles.low, length, -1),
-);
+export const lowestLow: Formula<[length: number]> = (market, length) => extreme(market, -1, length);

@@ -1,8 +1,8 @@
-import type { Rule } from '../strategy';
+import type { Condition, Rule } from '../strategy';
 import type { Grid } from './grid';
 
 import { CONDITIONS } from '../conditions';
-import { withValues } from '../edit';
+import { rowWithValues } from '../edit';
 import { allRows, paramKey } from '../strategy';
 import { conditionProblems } from '../validate';
 
@@ -27,18 +27,34 @@ function nesting(rule: Rule, { ranges, axes }: Grid): number[] {
   return nested;
 }
 
+/** Reads a position on some axes as the digits of one number, after a leading digit `first`. */
+function numberAlong(axes: number[], grid: Grid, position: number[], first: number): number {
+  return axes.reduce((number, axis) => number * grid.axes[axis].length + position[axis], first);
+}
+
+/** Gives a test of whether a row is valid in a combination. It checks each of the row's own settings once. */
+function validityOf(row: Condition, grid: Grid): (index: number, position: number[]) => boolean {
+  const isOwn = (key: string) => key.startsWith(paramKey(row.id, ''));
+  const own = grid.ranges.flatMap(({ param, linked = [] }, axis) => ([param, ...linked].some(isOwn) ? axis : []));
+  const known: boolean[] = [];
+  return (index, position) =>
+    (known[numberAlong(own, grid, position, 0)] ??=
+      conditionProblems(rowWithValues(row, grid.paramsOf(index))).length === 0);
+}
+
 /** The valid combinations, in an order in which neighbours share series. The others are skipped. */
 export function visitOrder(rule: Rule, grid: Grid): number[] {
   const nested = nesting(rule, grid);
   const fastest = nested[nested.length - 1];
   const width = grid.axes[fastest]?.length ?? 1;
   const tiles = Math.ceil(width / TILE_WIDTH);
+  const rowChecks = allRows(rule).map((row) => validityOf(row, grid));
   const turns: [index: number, turn: number][] = [];
   for (let index = 0; index < grid.size; index++) {
-    if (allRows(withValues(rule, grid.paramsOf(index))).some((row) => conditionProblems(row).length > 0)) continue;
     const position = grid.positionOf(index);
+    if (!rowChecks.every((isValid) => isValid(index, position))) continue;
     const tile = Math.floor(((position[fastest] ?? 0) * tiles) / width);
-    turns.push([index, nested.reduce((turn, axis) => turn * grid.axes[axis].length + position[axis], tile)]);
+    turns.push([index, numberAlong(nested, grid, position, tile)]);
   }
   return turns.sort((a, b) => a[1] - b[1]).map(([index]) => index);
 }
