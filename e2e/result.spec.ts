@@ -68,3 +68,14 @@ test('a saved run shows its stored figures and trades offline, and gets its char
   await expect(group(page, 'Headline figures')).toContainText('+$1,234.56');
   expect((await storedValues(page)).runs).toBe(runs);
 });
+
+test('a long list of trades stays short in the page, also while a trade covers it', async ({ page }) => {
+  await openApp(page, { strategy: strategyOf('dipStreak(count=1)', 'barsHeld(count=1)', { timeframe: '1h' }) });
+  await run(page);
+  await button(page, / 1 bar /)
+    .first()
+    .click();
+  await button(page, 'Previous trade').click();
+  await expect(page.getByRole('heading', { name: /^Trade [\d,]+ of \d,\d{3}$/ })).toBeVisible();
+  expect(await page.getByText('Bars held 1 · 1 bar').count()).toBeLessThan(60);
+});

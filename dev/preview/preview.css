@@ -38,6 +38,11 @@ body {
   min-height: 0;
   overflow: clip;
 }
+/* A covered screen keeps its layout, as on a phone. With none, a list measures its rows as 0 high and draws them all. */
+.device [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
 .device * {
   scrollbar-width: none;
 }
