@@ -12,6 +12,8 @@ import { fetchSpan } from './fetchSpan';
 import { LISTED_AT, PriceSourceError } from './source';
 
 const PARALLEL_PAGES = 4;
+/** Drawing the progress costs more than reading a cached block. */
+const REPORT_EVERY_MS = 100;
 
 export interface PriceDeps {
   source: PriceSource;
@@ -63,11 +65,13 @@ export class Download {
     const numbers = Array.from({ length: blockAt(this.timeframe, to - 1) - first + 1 }, (_, k) => first + k);
     const waiting = [...numbers];
     const failures: unknown[] = [];
-    let done = 0;
+    let [done, reportedAt] = [0, 0];
     const work = async () => {
       for (let number = waiting.pop(); number !== undefined && failures.length === 0; number = waiting.pop()) {
         await this.obtain(number, to);
-        this.options.onProgress?.(++done / numbers.length);
+        if (++done < numbers.length && Math.abs(Date.now() - reportedAt) < REPORT_EVERY_MS) continue;
+        reportedAt = Date.now();
+        this.options.onProgress?.(done / numbers.length);
       }
     };
     // Pages that are already on their way when one fails still arrive and are kept.

@@ -68,9 +68,7 @@ it('refuses over 200,000 candles before any call', async () => {
 it('keeps what a cancelled download got', async () => {
   const job = new AbortController();
   const twoYears = { timeframe: '1h', period: '2y' };
-  await expect(load(twoYears, { signal: job.signal, onProgress: (done) => done > 0.3 && job.abort() })).rejects.toThrow(
-    'Cancelled',
-  );
+  await expect(load(twoYears, { signal: job.signal, onProgress: () => job.abort() })).rejects.toThrow('Cancelled');
   const before = world.calls.length;
   await load(twoYears);
   expect(world.calls.length).toBeGreaterThan(before);
@@ -144,7 +142,8 @@ describe('with cached candles', () => {
 describe('with a wrong clock', () => {
   it.each([5 * HOUR_MS, 3650 * DAY_MS])('%i ms ahead, the period ends at the real last candle', async (error) => {
     world.clockError = error;
-    expect((await load()).market.candles.close).toEqual(TRUE_CLOSES);
+    const { market, pricesFrom } = await load();
+    expect([market.candles.close, pricesFrom]).toEqual([TRUE_CLOSES, 'staleCache']);
     world.time += HOUR_MS;
     expect(spanOf(await load())[1]).toBe('2027-01-02T00');
   });

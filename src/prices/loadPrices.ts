@@ -7,7 +7,7 @@ import type { LoadOptions, PriceDeps } from './download';
 
 import { marketFor, WARM_UP_CANDLES } from '../engine/market';
 import { countCandles, MAX_CANDLES, resolveRange, TOO_MANY_CANDLES } from '../engine/periods';
-import { DAY_MS, TIMEFRAMES } from '../engine/timeframes';
+import { DAY_MS, HOUR_MS, TIMEFRAMES } from '../engine/timeframes';
 import { formatDate } from '../format/dates';
 import { flattenIdleCandles } from './assemble';
 import { cachedStretch } from './cachedStretch';
@@ -60,7 +60,9 @@ async function fromSource(
   const range = end > LISTED_AT ? rangeAt(end) : null;
   if (!range || range.from >= range.to) return null;
   const candles = await download.gather({ from: range.from - warmUpMs(timeframe), to: range.to });
-  return cut(candles, range, download.usedSource ? 'source' : 'cache');
+  // A source that stops well short of now cannot be told from a clock that is ahead. Either way the user should know.
+  const isShort = wanted.to - end > Math.max(HOUR_MS, TIMEFRAMES[timeframe].stepMs);
+  return cut(candles, range, isShort ? 'staleCache' : download.usedSource ? 'source' : 'cache');
 }
 
 async function fromCache({ cache }: PriceDeps, { timeframe, rangeAt }: PriceRequest, wanted: TimeRange) {

@@ -35,7 +35,7 @@ export interface Run extends BacktestSummary {
   /** The open times of the first and last candle tested. */
   dataStart: string;
   dataEnd: string;
-  /** `cache`: no download was needed. `staleCache`: one was needed and failed, so saved prices stood in. */
+  /** `cache`: no download was needed. `staleCache`: newer prices were wanted and could not be had. */
   pricesFrom: 'source' | 'cache' | 'staleCache';
   origin: SearchOrigin | null;
   starred: boolean;
