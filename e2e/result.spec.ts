@@ -14,6 +14,7 @@ test('Acceptance 8: Advice', async ({ page }) => {
   await button(page, 'Remove Trailing stop').click();
   await run(page);
   await expect(group(page, 'Advice')).toContainText('No stop-loss');
+  await expect(group(page, 'Headline figures')).toContainText('no stop-loss');
   await button(page, 'Add a 5% stop-loss').click();
   await expect(field(page, 'Stop-loss Below the entry')).toHaveValue('5');
   await button(page, 'Undo').click();

@@ -59,6 +59,13 @@ it('signs and converts money, and gives no sign to what rounds to nothing', () =
     '−$499',
     '$2.50M',
   ]);
+  expect([100_000, -1500, 200, 2.5, 0].map((usd) => USD.pnl(usd, 'axis'))).toEqual([
+    '+$100k',
+    '−$1.5k',
+    '+$200',
+    '+$2.50',
+    '$0',
+  ]);
   expect(createMoney('EUR', 1.25).pnl(-100)).toBe('−€80.00');
 });
 

@@ -13,9 +13,9 @@ export const CURRENCY_IDS = Object.keys(CURRENCIES) as Currency[];
 
 /**
  * `exact` keeps the cents for as long as they fit a small phone, which is under ten million. `brief` is for lists and
- * sentences: whole units from 10 up, and "1.25M" from a million.
+ * sentences: whole units from 10 up, and "1.25M" from a million. `axis` is for round values: "50k".
  */
-export type Precision = 'exact' | 'brief';
+export type Precision = 'exact' | 'brief' | 'axis';
 
 /** Shows P/L, which is always stored in USD, in the display currency. */
 export interface Money {
@@ -30,6 +30,7 @@ const LARGE_UNITS = [
   [1e12, 'T'],
   [1e9, 'B'],
   [1e6, 'M'],
+  [1e3, 'k'],
 ] as const;
 
 export function createMoney(currency: Currency, usdPerUnit: number): Money {
@@ -39,7 +40,11 @@ export function createMoney(currency: Currency, usdPerUnit: number): Money {
     const size = Math.abs(value);
     if (precision === 'exact' && size < 1e7) return formatSigned(value, 2, symbol);
     const large = LARGE_UNITS.find(([unit]) => size >= unit);
-    if (large) return formatSigned(value / large[0], 2, symbol) + large[1];
+    if (precision === 'axis') {
+      const [unit, letter] = large ?? [1, ''];
+      return formatSigned(value / unit, 2, symbol).replace(large ? /\.?0+$/ : /\.00$/, '') + letter;
+    }
+    if (large && size >= 1e6) return formatSigned(value / large[0], 2, symbol) + large[1];
     return formatSigned(value, size >= 10 || size === 0 ? 0 : 2, symbol);
   };
   return { currency, pnl, amount: (usd, precision) => pnl(Math.abs(usd), precision).replace('+', '') };

@@ -7,7 +7,7 @@ import { AccessibilityInfo, View } from 'react-native';
 import { Button } from './Button';
 import { layout } from './Frame';
 import { Text } from './Text';
-import { makeStyles, RADIUS } from './theme';
+import { makeStyles, RADIUS, TOUCH_SIZE } from './theme';
 
 export interface NoticeProps {
   tone: 'info' | 'warning' | 'error';
@@ -30,13 +30,13 @@ export function Notice({ tone, title, message, actions = [], corner, children, s
   }, [tone, title]);
   return (
     <View role={tone === 'error' ? 'alert' : undefined} style={[styles.notice, styles[tone], style]}>
-      <View style={styles.top}>
-        <View style={[layout.fill, styles.words, actions.length > 0 && styles.beforeActions]}>
-          <Text variant="label">{title}</Text>
-          {message !== undefined && <Text>{message}</Text>}
-        </View>
-        {corner}
+      <View style={[styles.words, actions.length > 0 && styles.beforeActions]}>
+        <Text variant="label" style={corner ? styles.besideCorner : undefined}>
+          {title}
+        </Text>
+        {message !== undefined && <Text>{message}</Text>}
       </View>
+      {corner ? <View style={styles.corner}>{corner}</View> : null}
       {children}
       {actions.length > 0 && (
         <View style={styles.actions}>
@@ -50,12 +50,13 @@ export function Notice({ tone, title, message, actions = [], corner, children, s
 }
 
 const useStyles = makeStyles((colors) => ({
-  notice: { borderRadius: RADIUS.field, borderLeftWidth: 3 },
+  notice: { minHeight: TOUCH_SIZE, borderRadius: RADIUS.field, borderLeftWidth: 3 },
   info: { backgroundColor: colors.buyTint, borderLeftColor: colors.buy },
   warning: { backgroundColor: colors.warningTint, borderLeftColor: colors.warning },
   error: { backgroundColor: colors.lossTint, borderLeftColor: colors.loss },
-  top: { flexDirection: 'row', alignItems: 'flex-start' },
-  words: { paddingLeft: 12, paddingRight: 8, paddingVertical: 11, gap: 2 },
+  words: { paddingHorizontal: 12, paddingVertical: 11, gap: 2 },
+  corner: { position: 'absolute', top: 0, right: 0 },
+  besideCorner: { marginRight: 26 },
   beforeActions: { paddingBottom: 0 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', paddingHorizontal: 4, columnGap: 4 },
 }));

@@ -48,7 +48,7 @@ function Curves({ runs }: { runs: readonly Run[] }) {
     <CurveChart
       curves={value.map(({ time, pnl }, index) => ({ label: LETTERS[index], color: series[index], time, values: pnl }))}
       height={CHART_HEIGHT}
-      format={(usd) => money.pnl(usd, 'brief')}
+      format={(usd) => money.pnl(usd, 'axis')}
       summary={`Cumulative P/L. ${runs.map((run) => `${run.name} ends at ${money.pnl(run.metrics.totalPnl)}.`).join(' ')}`}
     />
   );

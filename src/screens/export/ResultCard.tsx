@@ -48,7 +48,7 @@ export const ResultCard = memo(function ResultCard({ run, curves }: { run: Run; 
           {curves && (
             <CurveChart
               height={CURVE_HEIGHT}
-              format={(usd) => money.pnl(usd, 'brief')}
+              format={(usd) => money.pnl(usd, 'axis')}
               summary={`Cumulative P/L, ending at ${money.pnl(totalPnl)}. ${buyHold}.`}
               curves={[
                 {

@@ -1,23 +1,17 @@
-import type { Firing } from '../../engine/report/firing';
 import type { Suggestion } from '../../engine/suggestions';
 import type { Run } from '../../storage/run';
+import type { AdviceItem } from './advice';
 
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useApp, useMoney } from '../../state/context';
 import { Caption } from '../../ui/Caption';
 import { Notice } from '../../ui/Notice';
 import { GUTTER } from '../../ui/theme';
 import { InfoButton } from '../shared/Info';
 import { useOpenInBuilder } from '../shared/routes';
-import { adviceItems } from './advice';
 
-export function AdviceSection({ run, firing }: { run: Run; firing: Firing | undefined }) {
-  const { now } = useApp().services;
-  const money = useMoney();
+export function AdviceSection({ run, items }: { run: Run; items: readonly AdviceItem[] }) {
   const openInBuilder = useOpenInBuilder();
-  const items = useMemo(() => adviceItems(run, firing, money, now()), [run, firing, money, now]);
   const action = ({ label, strategy }: Suggestion) => ({
     label,
     run: () => openInBuilder(strategy, run.origin, `Applied: ${label}`),

@@ -31,7 +31,7 @@ export function CurvesSection({ run, curves }: { run: Run; curves: Curves | unde
   const money = useMoney();
   const { totalPnl, maxDrawdown, trades } = run.metrics;
   const ruleColor = colors[pnlColor(totalPnl)];
-  const format = useCallback((usd: number) => money.pnl(usd, 'brief'), [money]);
+  const format = useCallback((usd: number) => money.pnl(usd, 'axis'), [money]);
   const lines = useMemo<Record<'pnl' | 'drawdown', Curve[]> | undefined>(
     () =>
       curves && {

@@ -1,4 +1,5 @@
 import type { Run } from '../../storage/run';
+import type { AdviceItem } from './advice';
 
 import { StyleSheet, View } from 'react-native';
 
@@ -14,11 +15,13 @@ import { InfoStat, useExplain } from '../shared/Info';
 import { Pnl } from '../shared/Pnl';
 import { RunBadges } from '../shared/RunBadges';
 
-export function Headline({ run }: { run: Run }) {
+export function Headline({ run, advice }: { run: Run; advice: readonly AdviceItem[] }) {
   const money = useMoney();
   const explain = useExplain();
   const { metrics, checks, figures } = run;
   const open = figures.byExit.find(({ exitRow }) => exitRow === null);
+  // The advice is a long way down, and a fine P/L must not be seen without its warnings. A search has its own line.
+  const warnings = advice.filter(({ severity, code }) => severity === 'warn' && code !== 'overfit');
   return (
     <View role="group" aria-label="Headline figures" style={styles.headline}>
       <Text variant="small">Total P/L on {formatSizing(run.strategy)} a trade, before fees</Text>
@@ -40,6 +43,11 @@ export function Headline({ run }: { run: Run }) {
       <Text variant="small">
         {open && `Includes ${money.pnl(open.pnl, 'brief')} not yet sold. `}Historical, and guarantees nothing.
       </Text>
+      {warnings.length > 0 && (
+        <Text variant="small" color="warning">
+          See the advice: {warnings.map(({ title }) => title.toLowerCase()).join(', ')}
+        </Text>
+      )}
       {run.origin && (
         <Text variant="small" color="warning">
           {originLine(run.origin, money)}

@@ -2,11 +2,12 @@ import type { ComponentRef } from 'react';
 import type { Run } from '../../storage/run';
 import type { TradesListRef } from './TradesList';
 
-import { memo, useCallback, useEffect, useRef } from 'react';
+import { memo, useCallback, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { PriceChart, usePriceChartHeight } from '../../chart/PriceChart';
+import { useApp, useMoney } from '../../state/context';
 import { rangeOf } from '../../storage/run';
 import { layout } from '../../ui/Frame';
 import { Notice } from '../../ui/Notice';
@@ -15,6 +16,7 @@ import { DataBanner } from '../shared/Banner';
 import { useNavigator } from '../shared/routes';
 import { useDetail } from '../shared/useRunData';
 import { WithCandles } from '../shared/WithCandles';
+import { adviceItems } from './advice';
 import { AdviceSection } from './AdviceSection';
 import { CurvesSection } from './CurvesSection';
 import { FiguresSection } from './FiguresSection';
@@ -47,6 +49,10 @@ export const ResultView = memo(function ResultView({
 }: ResultViewProps) {
   const navigator = useNavigator();
   const detail = useDetail(run);
+  const { now } = useApp().services;
+  const money = useMoney();
+  const firing = detail.value?.firing;
+  const items = useMemo(() => adviceItems(run, firing, money, now()), [run, firing, money, now]);
   const chartHeight = usePriceChartHeight(run.strategy);
   const list = useRef<TradesListRef>(null);
   const pane = useRef<ComponentRef<typeof ScrollView>>(null);
@@ -62,13 +68,17 @@ export const ResultView = memo(function ResultView({
     list.current?.scrollToOffset({ offset: chartTop.current, animated: false });
   }, [showTrade]);
 
+  const advice = <AdviceSection run={run} items={items} />;
+  // With no trade to chart, the reason why is what the user needs first.
+  const leadsWithAdvice = run.metrics.trades === 0 && !twoPanes;
   const charts = (
     <>
       <DataBanner pricesFrom={run.pricesFrom} asOf={rangeOf(run).to} />
       <UnsavedNotice runId={run.id} />
-      <Headline run={run} />
+      <Headline run={run} advice={items} />
       <Divider bold />
       <RerunSection run={run} onOpenRun={onOpenRun} />
+      {leadsWithAdvice && advice}
       {detail.problem === undefined ? (
         <View onLayout={({ nativeEvent }) => (chartTop.current = nativeEvent.layout.y)}>
           <WithCandles run={run} height={chartHeight}>
@@ -100,7 +110,7 @@ export const ResultView = memo(function ResultView({
   );
   const verdict = (
     <>
-      <AdviceSection run={run} firing={detail.value?.firing} />
+      {!leadsWithAdvice && advice}
       <RealitySection run={run} />
     </>
   );
