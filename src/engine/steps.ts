@@ -7,11 +7,22 @@ export interface StepOptions {
 }
 
 const SLICE_MS = 24;
+const REPORT_EVERY_MS = 120;
 
 export class CancelledError extends Error {
   constructor() {
     super('Cancelled');
   }
+}
+
+/** `onProgress` a few times a second, and at the end: drawing progress can cost more than the work between reports. */
+export function sparingly(onProgress: StepOptions['onProgress']): (done: number) => void {
+  let reportedAt = 0;
+  return (done) => {
+    if (done < 1 && Math.abs(Date.now() - reportedAt) < REPORT_EVERY_MS) return;
+    reportedAt = Date.now();
+    onProgress?.(done);
+  };
 }
 
 /** Runs every step at once: for workers, scripts and tests. */
@@ -24,6 +35,7 @@ export function finishSteps<T>(steps: Steps<T>): T {
 
 /** Runs the steps in short slices, letting the screen draw in between. Rejects with CancelledError when aborted. */
 export async function paceSteps<T>(steps: Steps<T>, { signal, onProgress }: StepOptions = {}): Promise<T> {
+  const report = sparingly(onProgress);
   let sliceStart = Date.now();
   let progress = 0;
   for (;;) {
@@ -32,7 +44,7 @@ export async function paceSteps<T>(steps: Steps<T>, { signal, onProgress }: Step
     if (step.done) return step.value;
     if (typeof step.value === 'number') progress = step.value;
     if (Math.abs(Date.now() - sliceStart) >= SLICE_MS) {
-      onProgress?.(progress);
+      report(progress);
       await new Promise<void>((resolve) => setTimeout(resolve, 0));
       sliceStart = Date.now();
     }

@@ -3,7 +3,7 @@ import type { TimeRange } from '../engine/periods';
 import type { Timeframe } from '../engine/timeframes';
 import type { CandleCache } from '../storage/candleCache';
 
-import { blockAt, blockRange } from '../storage/candleCache';
+import { blockAt, blockRange } from '../storage/candleBlock';
 import { joinCandles } from './assemble';
 
 export interface Stretch extends TimeRange {

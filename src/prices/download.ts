@@ -1,19 +1,18 @@
 import type { Candles } from '../engine/candles';
 import type { TimeRange } from '../engine/periods';
 import type { Timeframe } from '../engine/timeframes';
-import type { Block, CandleCache } from '../storage/candleCache';
+import type { Block } from '../storage/candleBlock';
+import type { CandleCache } from '../storage/candleCache';
 import type { PriceSource } from './source';
 
-import { CancelledError } from '../engine/steps';
+import { CancelledError, sparingly } from '../engine/steps';
 import { floorToCandle, TIMEFRAMES } from '../engine/timeframes';
-import { blockAt, blockRange } from '../storage/candleCache';
+import { blockAt, blockRange } from '../storage/candleBlock';
 import { closeTime, joinCandles } from './assemble';
 import { fetchSpan } from './fetchSpan';
 import { LISTED_AT, PriceSourceError } from './source';
 
 const PARALLEL_PAGES = 4;
-/** Drawing the progress costs more than reading a cached block. */
-const REPORT_EVERY_MS = 100;
 
 export interface PriceDeps {
   source: PriceSource;
@@ -65,13 +64,12 @@ export class Download {
     const numbers = Array.from({ length: blockAt(this.timeframe, to - 1) - first + 1 }, (_, k) => first + k);
     const waiting = [...numbers];
     const failures: unknown[] = [];
-    let [done, reportedAt] = [0, 0];
+    const report = sparingly(this.options.onProgress);
+    let done = 0;
     const work = async () => {
       for (let number = waiting.pop(); number !== undefined && failures.length === 0; number = waiting.pop()) {
         await this.obtain(number, to);
-        if (++done < numbers.length && Math.abs(Date.now() - reportedAt) < REPORT_EVERY_MS) continue;
-        reportedAt = Date.now();
-        this.options.onProgress?.(done / numbers.length);
+        report(++done / numbers.length);
       }
     };
     // Pages that are already on their way when one fails still arrive and are kept.

@@ -6,7 +6,7 @@ import type { PageRequest, PriceSource } from './source';
 import { countCandles } from '../engine/periods';
 import { CancelledError } from '../engine/steps';
 import { TIMEFRAMES } from '../engine/timeframes';
-import { BLOCK_CANDLES } from '../storage/candleCache';
+import { BLOCK_CANDLES } from '../storage/candleBlock';
 import { candlesWithin, closeTime, joinCandles } from './assemble';
 import { pause, PriceSourceError } from './source';
 

@@ -3,7 +3,8 @@ import { expect, it } from 'vitest';
 import { sampleCandles } from '../../dev/samplePrices';
 import { interceptStore } from '../../dev/standIns/interceptStore';
 import { createMemoryStore } from '../../dev/standIns/memoryStore';
-import { blockRange, openCandleCache, withPriorityOver } from './candleCache';
+import { blockRange } from './candleBlock';
+import { openCandleCache, withPriorityOver } from './candleCache';
 
 function block(number) {
   const range = blockRange('1h', number);

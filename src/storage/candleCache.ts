@@ -1,17 +1,13 @@
-import type { Candles } from '../engine/candles';
-import type { TimeRange } from '../engine/periods';
 import type { Timeframe } from '../engine/timeframes';
+import type { Block } from './candleBlock';
 import type { KeyValueStore } from './keyValueStore';
 
 import { z } from 'zod';
 
-import { buildCandles, CANDLE_COLUMNS } from '../engine/candles';
-import { TIMEFRAMES } from '../engine/timeframes';
-import { columnSchema, packTimes, unpackTimes } from './columns';
+import { blockAt, blockRange, packBlock, unpackBlock } from './candleBlock';
 import { seal, unseal } from './envelope';
 import { createQueue, removeAll } from './keyValueStore';
 
-export const BLOCK_CANDLES = 1000;
 export const CACHE_LIMIT_BYTES = 60_000_000;
 
 const PREFIX = 'candleCache:';
@@ -19,44 +15,12 @@ const SIZES_KEY = `${PREFIX}sizes`;
 /** What a block counts for when its own size was not recorded. */
 const TYPICAL_BLOCK_BYTES = 50_000;
 
-/** Block n of a timeframe holds the candles numbered from 1,000 × n, counted from 1970. */
-export interface Block {
-  candles: Candles;
-  /** The block holds all that the source has from its start up to this time. */
-  coveredTo: number;
-  fetchedAt: string;
-}
-
-const blockSchema = z
-  .object({ fetchedAt: z.string(), coveredTo: z.number(), candles: z.record(z.enum(CANDLE_COLUMNS), columnSchema) })
-  .refine(({ candles }) => CANDLE_COLUMNS.every((name) => candles[name].length === candles.time.length));
-
-export function blockRange(timeframe: Timeframe, number: number): TimeRange {
-  const span = BLOCK_CANDLES * TIMEFRAMES[timeframe].stepMs;
-  return { from: number * span, to: (number + 1) * span };
-}
-
-export function blockAt(timeframe: Timeframe, time: number): number {
-  return Math.floor(time / (BLOCK_CANDLES * TIMEFRAMES[timeframe].stepMs));
-}
+/** Enough for the longest period, so that running an edited rule again reads nothing. About 10 MB. */
+const BLOCKS_IN_MEMORY = 210;
 
 function keyOf(timeframe: Timeframe, number: number): string {
   const { from, to } = blockRange(timeframe, number);
   return `${PREFIX}${timeframe}:${from / 1000}-${to / 1000}`;
-}
-
-function packBlock({ candles, ...rest }: Block): string {
-  const columns = Object.fromEntries(CANDLE_COLUMNS.map((name) => [name, Array.from(candles[name])]));
-  return seal({ ...rest, candles: { ...columns, time: packTimes(candles.time) } });
-}
-
-/** A block that cannot be read counts as missing: the source has it. */
-function unpackBlock(text: string | null): Block | undefined {
-  const opened = unseal(text ?? '', { schema: blockSchema });
-  if (opened.state !== 'whole') return undefined;
-  const { candles, ...rest } = opened.data;
-  const columns = { ...candles, time: unpackTimes(candles.time) };
-  return { ...rest, candles: buildCandles((name) => new Float64Array(columns[name])) };
 }
 
 export type CandleCache = ReturnType<typeof openCandleCache>;
@@ -65,6 +29,8 @@ export function openCandleCache(store: KeyValueStore, limitBytes = CACHE_LIMIT_B
   const enqueue = createQueue();
   /** Each block's size by key, the least recently used first. */
   let known: Map<string, number> | undefined;
+
+  const inMemory = new Map<string, Block>();
 
   const allKeys = async () => (await store.getAllKeys()).filter((key) => key.startsWith(PREFIX));
 
@@ -88,12 +54,21 @@ export function openCandleCache(store: KeyValueStore, limitBytes = CACHE_LIMIT_B
     known?.set(key, bytes);
   }
 
+  function hold(key: string, block: Block | undefined) {
+    inMemory.delete(key);
+    if (block) inMemory.set(key, block);
+    const [oldest] = inMemory.keys();
+    if (inMemory.size > BLOCKS_IN_MEMORY) inMemory.delete(oldest);
+    return block;
+  }
+
   return {
+    /** The block's candles are shared: copy them before changing them. */
     async read(timeframe: Timeframe, number: number): Promise<Block | undefined> {
       const key = keyOf(timeframe, number);
       if (!(known ?? (await enqueue(sizes))).has(key)) return undefined;
       markUsed(key);
-      return unpackBlock((await store.getMany([key]))[key]);
+      return hold(key, inMemory.get(key) ?? unpackBlock((await store.getMany([key]))[key]));
     },
 
     write: (timeframe: Timeframe, number: number, block: Block) =>
@@ -107,6 +82,7 @@ export function openCandleCache(store: KeyValueStore, limitBytes = CACHE_LIMIT_B
         }
         await store.setMany({ [key]: text, [SIZES_KEY]: seal({ ...Object.fromEntries(blocks), [key]: text.length }) });
         markUsed(key, text.length);
+        hold(key, block);
       }),
 
     /** The numbers of a timeframe's stored blocks, newest first. */
@@ -123,6 +99,7 @@ export function openCandleCache(store: KeyValueStore, limitBytes = CACHE_LIMIT_B
       enqueue(async () => {
         const keys = await allKeys();
         known = undefined;
+        inMemory.clear();
         await removeAll(store, keys);
         return keys.length > 0;
       }),

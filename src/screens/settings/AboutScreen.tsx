@@ -16,7 +16,7 @@ const FACTS = {
   'What is sent':
     'Requests to Bitstamp for public prices: a timeframe and a date, or a currency pair. Like any website, Bitstamp sees your internet address.',
   'What is not':
-    'Your rules, results, tags and notes. They stay on this device unless you email or share a result. There is no account, no exchange key, no analytics and no advertising, and the app has no way to place an order.',
+    'Your rules, results, tags and notes. They stay on this device unless you email or share a result, and are left out of its backups, so a new phone starts empty. There is no account, no exchange key, no analytics and no advertising, and the app has no way to place an order.',
   'Price source':
     'Bitstamp’s public BTC/USD candles, from August 2011 on, in UTC. Other exchanges’ prices differ a little, and so would their results. Hindcast is not connected with Bitstamp.',
 };
