@@ -56,6 +56,9 @@ const useStyles = makeStyles((colors) => ({
   front: { backgroundColor: colors.background },
   behind: {
     width: REVEAL_WIDTH,
+    // At a fractional pixel density its edge would show between the rows.
+    marginVertical: 1,
+    marginRight: 1,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
