@@ -6,6 +6,7 @@ import AxeBuilder from '@axe-core/playwright';
 import { button } from '../dev/testing/drive';
 import { AWKWARD_NAME, exportedRun, SEARCH_ORIGIN } from '../dev/testing/exportedRun';
 import { sampleMarket, strategyOf } from '../dev/testing/rules';
+import { fingersOn } from '../dev/testing/touch';
 import { rsi } from '../src/engine/indicators/rsi';
 import { finishSteps } from '../src/engine/steps';
 import { candleCsv } from '../src/export/candleCsv';
@@ -38,10 +39,13 @@ async function middleOfPlot(page) {
 
 /** The candle that the readout names, having checked that its values are that candle's. */
 async function candleRead(page) {
-  const readout = await page.locator('#candle').textContent();
+  // Both at one moment: a hold can move the crosshair between two reads.
+  const [readout, panes] = await page.evaluate(() =>
+    ['candle', 'panes'].map((id) => document.getElementById(id).textContent.replace(/\s+/g, ' ')),
+  );
   const index = market.candles.time.findIndex((time) => readout.trim().startsWith(formatDateTime(time)));
   expect(readout).toContain(`H ${formatNumber(market.candles.high[index], 2)}`);
-  await expect(page.locator('#panes')).toContainText(`RSI 14 ${formatReading(rsi(market, 14)[index])}`);
+  expect(panes).toContain(`RSI 14 ${formatReading(rsi(market, 14)[index])}`);
   return index - market.start;
 }
 
@@ -115,23 +119,21 @@ test('a mouse reads, zooms and pans, and the keyboard steps', async ({ page }) =
 test('fingers pinch, pan, and hold to read', async ({ page }) => {
   await openChart(page);
   const { x, y } = await middleOfPlot(page);
-  const session = await page.context().newCDPSession(page);
-  const touch = (type, ...offsets) =>
-    session.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: offsets.map((offset, id) => ({ x: x + offset, y, id })),
-    });
+  const fingers = await fingersOn(page);
+  const at = (offset) => ({ x: x + offset, y });
 
-  await touch('touchStart', -25, 25);
-  for (const reach of [50, 75, 100]) await touch('touchMove', -reach, reach);
-  await touch('touchEnd');
+  await fingers.press(at(-25), at(25));
+  await fingers.move([at(-100), at(100)], 3);
+  await fingers.lift();
   await expect(page.locator('#span')).toContainText('250 candles');
 
-  await Promise.all([touch('touchStart', 0), touch('touchMove', 30), touch('touchMove', 60), touch('touchEnd')]);
-  await touch('touchStart', 0);
+  await fingers.grab(at(0), at(60));
+  await fingers.move([at(60)]);
+  await fingers.lift();
+  await fingers.press(at(0));
   await expect.poll(() => candleRead(page)).toBeCloseTo(450, -1);
-  await touch('touchMove', 120);
-  await touch('touchEnd');
+  await fingers.move([at(120)]);
+  await fingers.lift();
   expect(await candleRead(page)).toBeCloseTo(550, -1);
 });
 
