@@ -16,7 +16,7 @@ import { simulateSteps } from './fills';
 import { holdingsOf } from './holdings';
 import { metricsOf } from './metrics';
 import { lineValues } from './plots';
-import { alwaysInPnl, holdPnl, timingRank } from './report/checks';
+import { alwaysInPnl, holdPnl, holdSizingOf, timingRank } from './report/checks';
 import { curvesOf, sparklineOf } from './report/curves';
 import { figuresOf } from './report/figures';
 import { firingOf } from './report/firing';
@@ -70,7 +70,7 @@ export function* backtestSteps(market: Market, rule: Rule, optimized = false): S
   yield 0.7;
   const figures = yield* figuresOf(market, fills, trades, holdings.mostPositions);
   const firing = yield* firingOf(market, rule, fills);
-  const holdSizing = { ...rule, sizingValue: rule.sizingValue * Math.max(1, holdings.mostPositions) };
+  const holdSizing = holdSizingOf(rule, holdings.mostPositions);
   const curves = yield* curvesOf(market, holdings, holdSizing);
   yield 0.8;
   const checks = {

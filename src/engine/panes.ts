@@ -3,6 +3,9 @@ import type { Condition } from './strategy';
 
 import { plotsOf } from './conditions';
 
+/** The price axis turns logarithmic when the highest price in view is more than this many times the lowest. */
+export const LOG_FROM_RATIO = 5;
+
 export interface PaneLine extends PlotLine {
   /** Its place in the theme's series colours. */
   ink: number;

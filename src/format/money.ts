@@ -26,6 +26,9 @@ export interface Money {
   amount(usd: number, precision?: Precision): string;
 }
 
+/** A P/L smaller than this shows as $0.00, and is neither a gain nor a loss. */
+export const HALF_A_CENT = 0.005;
+
 const LARGE_UNITS = [
   [1e12, 'T'],
   [1e9, 'B'],

@@ -1,5 +1,7 @@
 // The app's colours. They are here, below ui/, because the exported chart page uses them too.
 
+import { HALF_A_CENT } from './money';
+
 const DARK_COLORS = {
   background: '#16171a',
   strong: '#eceef1',
@@ -70,5 +72,5 @@ export const THEMES: Record<'dark' | 'light', Theme> = {
 
 /** Green for a gain, red for a loss, and plain for what rounds to nothing. */
 export function pnlColor(value: number): ColorName {
-  return Math.abs(value) < 0.005 ? 'strong' : value > 0 ? 'accent' : 'loss';
+  return Math.abs(value) < HALF_A_CENT ? 'strong' : value > 0 ? 'accent' : 'loss';
 }

@@ -1,12 +1,10 @@
 import type { SearchRow } from '../engine/search/search';
 
 import { ENOUGH_TRADES } from '../engine/advice';
+import { HALF_A_CENT } from '../format/money';
 import { formatCount, formatNumber } from '../format/numbers';
 
 type Scored = Pick<SearchRow, 'metrics'>;
-
-/** A P/L that shows as $0.00 is neither a gain nor a loss. */
-const HALF_A_CENT = 0.005;
 
 export const hasEnoughTrades = ({ metrics }: Scored) => metrics.trades >= ENOUGH_TRADES;
 export const madeMoney = ({ metrics }: Scored) => metrics.totalPnl >= HALF_A_CENT;

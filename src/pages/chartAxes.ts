@@ -3,13 +3,12 @@ import type { Pane } from './chartPanes';
 
 import { scaleLinear, scaleLog, scaleUtc } from 'd3-scale';
 
+import { LOG_FROM_RATIO } from '../engine/panes';
 import { DAY_MS } from '../engine/timeframes';
 import { formatUtc } from '../format/dates';
 import { formatPlain } from '../format/numbers';
 import { token } from './chartDom';
 
-/** The price axis turns logarithmic when the prices in view span more than this many times. */
-const LOG_FROM_RATIO = 5;
 const HEADROOM = 0.07;
 const HALF_LABEL_PIXELS = 18;
 const CUSTOM_SCALE = 100 as uPlot.Scale.Distr;

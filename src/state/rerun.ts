@@ -5,7 +5,7 @@ import type { PriceRequest } from '../prices/loadPrices';
 import type { Run, SinceParent } from '../storage/run';
 
 import { firstAtOrAfter } from '../engine/candles';
-import { holdPnl } from '../engine/report/checks';
+import { holdPnl, holdSizingOf } from '../engine/report/checks';
 import { floorToCandle } from '../engine/timeframes';
 import { formatIsoDate } from '../format/dates';
 import { rangeOf } from '../storage/run';
@@ -35,6 +35,6 @@ export function compareWithParent(parent: Run, market: Market, { summary, detail
     unseenCandles: market.end - Math.max(firstNew, firstUnseen),
     pnlChange: summary.metrics.totalPnl - (includesParent ? parent.metrics.totalPnl : 0),
     trades: detail.trades.count - firstAtOrAfter(detail.trades.columns.entryTime, from),
-    buyHoldPnl: holdPnl(market, parent.strategy, firstNew) * Math.max(1, summary.figures.mostPositions),
+    buyHoldPnl: holdPnl(market, holdSizingOf(parent.strategy, summary.figures.mostPositions), firstNew),
   };
 }

@@ -43,3 +43,6 @@ export const layout = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
   column: { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' },
 });
+
+/** For a list's `maintainVisibleContentPosition`: when its rows change, it does not scroll to follow one of them. */
+export const KEEP_OFFSET = { disabled: true };

@@ -2,6 +2,7 @@ import type { Tick } from './sheet';
 
 import { scaleLinear, scaleLog } from 'd3-scale';
 
+import { LOG_FROM_RATIO } from '../../engine/panes';
 import { formatNumber } from '../../format/numbers';
 
 /** The lowest and the highest of some values. With no values, `low` is above `high`. */
@@ -17,9 +18,6 @@ export interface ValueScale extends Extent {
   /** Points from the top. NaN stays NaN. */
   y(value: number): number;
 }
-
-/** Prices that span more than this factor read better on a logarithmic axis. */
-const LOG_FROM_RATIO = 5;
 
 const POINTS_A_TICK = 46;
 const LABEL_HEIGHT = 14;

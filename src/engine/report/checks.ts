@@ -25,6 +25,11 @@ export const CONVINCING_TIMING_RANK = 95;
 
 export const TIMING_PARTS = 200;
 
+/** What buy and hold buys: the trade size × the most positions that the rule held at once, and at least one. */
+export function holdSizingOf({ sizingMode, sizingValue }: Sizing, mostPositions: number): Sizing {
+  return { sizingMode, sizingValue: sizingValue * Math.max(1, mostPositions) };
+}
+
 /** The P/L of one trade bought at the open of candle `from` and kept to the last close. */
 export function holdPnl(market: Market, sizing: Sizing, from = market.start): number {
   const price = fillPrice(market, from);

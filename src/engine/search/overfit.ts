@@ -4,7 +4,7 @@ import type { Params, Sizing } from '../strategy';
 import type { Grid } from './grid';
 import type { Trial } from './trial';
 
-import { holdPnl } from '../report/checks';
+import { holdPnl, holdSizingOf } from '../report/checks';
 import { isAbove } from '../tolerance';
 import { sliceEnd, SLICES } from './trial';
 
@@ -97,7 +97,7 @@ export function* overfitOf(
     heldOutStanding: standingIn(heldOut, winner),
     heldOutTrades: kept[winner].metrics.trades,
     heldOutFrom: market.candles.time[from],
-    heldOutBuyHoldPnl: holdPnl(market, sizing, from) * kept[winner].mostPositions,
+    heldOutBuyHoldPnl: holdPnl(market, holdSizingOf(sizing, kept[winner].mostPositions), from),
     distinctResults: kept.length,
   };
 }

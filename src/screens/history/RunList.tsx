@@ -13,7 +13,7 @@ import { useApp } from '../../state/context';
 import { IconButton } from '../../ui/Button';
 import { ChipGroup } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
-import { layout, useFrame } from '../../ui/Frame';
+import { KEEP_OFFSET, layout, useFrame } from '../../ui/Frame';
 import { Text } from '../../ui/Text';
 import { GUTTER, makeStyles } from '../../ui/theme';
 import { ManageTagsSheet } from '../labels/ManageTagsSheet';
@@ -28,8 +28,6 @@ const SORTS = [
 ] as const;
 
 const ROOMY_POINTS = 370;
-/** A new run must come into view at the top. */
-const KEEP_OFFSET = { disabled: true };
 
 interface RunListProps {
   runs: readonly Run[];

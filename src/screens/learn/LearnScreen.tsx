@@ -11,7 +11,7 @@ import { listArticles, listGlossary, listMatches } from '../../learn/contents';
 import { CATEGORIES, CATEGORY_IDS } from '../../learn/glossary/entry';
 import { ChipGroup } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
-import { layout } from '../../ui/Frame';
+import { KEEP_OFFSET, layout } from '../../ui/Frame';
 import { Tabs } from '../../ui/Tabs';
 import { SearchField } from '../../ui/TextField';
 import { GUTTER, makeStyles } from '../../ui/theme';
@@ -23,7 +23,6 @@ const FILTERS = [
   { value: null, label: 'All' },
   ...CATEGORY_IDS.map((value) => ({ value, label: CATEGORIES[value].short })),
 ];
-const FROM_THE_TOP = { disabled: true };
 
 export function LearnScreen() {
   const styles = useStyles();
@@ -58,7 +57,7 @@ export function LearnScreen() {
         keyExtractor={({ key }) => key}
         getItemType={({ kind }) => kind}
         renderItem={({ item }) => <ListedRow item={item} showsCategory={sought !== ''} />}
-        maintainVisibleContentPosition={FROM_THE_TOP}
+        maintainVisibleContentPosition={KEEP_OFFSET}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
           <EmptyState

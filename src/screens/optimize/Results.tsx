@@ -12,7 +12,7 @@ import { applyFilters, initialFilters } from '../../optimizer/filters';
 import { createLandscape } from '../../optimizer/landscape';
 import { Chip } from '../../ui/Chip';
 import { EmptyState } from '../../ui/EmptyState';
-import { layout } from '../../ui/Frame';
+import { KEEP_OFFSET, layout } from '../../ui/Frame';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
 import { InfoButton } from '../shared/Info';
@@ -24,9 +24,6 @@ import { SearchNotices } from './SearchNotices';
 
 const HEAD = 'head';
 const STICKY = [0];
-
-/** A filter changes which rows there are. The list must not scroll to follow one of them. */
-const STAY_PUT = { disabled: true };
 
 /** One scrolling page: the warning, the map, then the ranked table. */
 export function Results({ outcome }: { outcome: SearchOutcome }) {
@@ -59,7 +56,7 @@ export function Results({ outcome }: { outcome: SearchOutcome }) {
           )
         }
         stickyHeaderIndices={shown.length > 0 ? STICKY : undefined}
-        maintainVisibleContentPosition={STAY_PUT}
+        maintainVisibleContentPosition={KEEP_OFFSET}
         ListHeaderComponent={
           <>
             <SearchNotices outcome={outcome} />

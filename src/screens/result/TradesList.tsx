@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { summarize } from '../../engine/report/summaries';
 import { EmptyState } from '../../ui/EmptyState';
+import { KEEP_OFFSET } from '../../ui/Frame';
 import { Tabs } from '../../ui/Tabs';
 import { Text } from '../../ui/Text';
 import { GUTTER } from '../../ui/theme';
@@ -19,7 +20,6 @@ import { PeriodRow } from './PeriodRow';
 import { TradeRow } from './TradeRow';
 
 const TABS = ['Trades', 'Monthly', 'Weekly'] as const;
-const KEEP_OFFSET = { disabled: true };
 
 /** A trade's index, or a summary. */
 type Item = number | SummaryRow;

@@ -4,7 +4,8 @@ import type { Run } from '../../storage/run';
 
 import { ENOUGH_TRADES, FEE_CAUTION_PCT } from '../../engine/advice';
 import { limitsLosses } from '../../engine/chain';
-import { CONVINCING_TIMING_RANK } from '../../engine/report/checks';
+import { CONVINCING_TIMING_RANK, holdSizingOf } from '../../engine/report/checks';
+import { HALF_A_CENT } from '../../format/money';
 import { formatNumber } from '../../format/numbers';
 import { formatFee, formatSizing } from '../../format/rule';
 
@@ -18,13 +19,12 @@ export interface RealityCheck {
   amount?: number;
 }
 
-const HALF_A_CENT = 0.005;
 const NO_VALUE = '';
 
 function againstHolding({ metrics, checks, figures, strategy }: Run, money: Money): RealityCheck {
   const amount = metrics.totalPnl - checks.buyHoldPnl;
   const leads = [amount, metrics.totalPnl - checks.alwaysInPnl];
-  const size = formatSizing({ ...strategy, sizingValue: strategy.sizingValue * Math.max(1, figures.mostPositions) });
+  const size = formatSizing(holdSizingOf(strategy, figures.mostPositions));
   const check = {
     topic: 'buyHoldPnl',
     detail: `${size} bought on the first day and kept`,
